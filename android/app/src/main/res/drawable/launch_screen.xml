@@ -1,0 +1,8 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/background" />
+    <item
+        android:width="128dp"
+        android:height="128dp"
+        android:drawable="@drawable/launch_logo"
+        android:gravity="center" />
+</layer-list>
