@@ -1,0 +1,33 @@
+// Must be first: uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
+import {AppRegistry} from 'react-native';
+import {name as appName} from './app.json';
+import App from './src/App';
+import {createDatabase} from './src/database/createDatabase';
+import {apiBaseUrl} from './src/platform/apiBaseUrl';
+import {datePicker} from './src/platform/datePicker';
+import {deviceLocale} from './src/platform/deviceLocale';
+import {haptics} from './src/platform/haptics';
+import {keepAwake} from './src/platform/keepAwake';
+import {networkMonitor} from './src/platform/networkMonitor';
+import {sessionStore} from './src/platform/sessionStore';
+import {settingsStore} from './src/platform/settingsStore';
+import {openSqliteDriver} from './src/platform/sqliteDriver';
+
+const services = {
+  apiBaseUrl,
+  database: createDatabase(openSqliteDriver),
+  datePicker,
+  deviceLocale,
+  haptics,
+  keepAwake,
+  networkMonitor,
+  sessionStore,
+  settingsStore,
+};
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

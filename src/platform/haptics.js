@@ -1,0 +1,6 @@
+import HapticFeedback from 'react-native-haptic-feedback';
+
+export const haptics = {
+  playTick: () => HapticFeedback.trigger('impactLight'),
+  playSuccess: () => HapticFeedback.trigger('notificationSuccess'),
+};
