@@ -1,0 +1,77 @@
+import {v7 as createUuidV7} from 'uuid';
+import {createConnection, runTransaction} from './connection';
+import {applyMigrations} from './migrate';
+import {MIGRATIONS} from './migrations';
+
+/** What a committed transaction changed. */
+export const WriteSource = {
+  /** A user action. Screens reload, and the change needs a sync. */
+  USER: 'user',
+  /** Records or sync state written by the sync service. Screens reload. */
+  SYNC: 'sync',
+  /** State that no screen reads through a query, such as the cart. */
+  DEVICE: 'device',
+};
+
+/**
+ * One SQLite connection behind a FIFO queue. `read`, `write` and `writeAs` call
+ * `query(connection, ...args)` with exclusive use of the connection, so `query` must not call
+ * them again.
+ *
+ * @param {() => Promise<import('./connection').Driver>} openDriver
+ * @param {{getTime?: () => number, createId?: () => string}} [options]
+ */
+export function createDatabase(
+  openDriver,
+  {getTime = () => Date.now(), createId = () => createUuidV7()} = {},
+) {
+  const listeners = new Set();
+  let queueTail = Promise.resolve();
+  let driver = null;
+  let connection = null;
+
+  function enqueueTask(task) {
+    const result = queueTail.then(task);
+    queueTail = result.catch(() => {});
+    return result;
+  }
+
+  // A failed attempt leaves the file untouched, and the next task tries again.
+  async function getConnection() {
+    if (!connection) {
+      driver ??= await openDriver();
+      const candidate = createConnection(driver, {getTime, createId});
+      await candidate.query('PRAGMA journal_mode = WAL');
+      await candidate.query('PRAGMA synchronous = FULL');
+      await applyMigrations(candidate, MIGRATIONS);
+      connection = candidate;
+    }
+    return connection;
+  }
+
+  function read(query, ...args) {
+    return enqueueTask(async () => query(await getConnection(), ...args));
+  }
+
+  async function writeAs(source, query, ...args) {
+    const result = await read(openConnection =>
+      runTransaction(openConnection, () => query(openConnection, ...args)),
+    );
+    listeners.forEach(listener => listener(source));
+    return result;
+  }
+
+  function write(query, ...args) {
+    return writeAs(WriteSource.USER, query, ...args);
+  }
+
+  /** Calls `listener(source)` after each commit, until the returned function is called. */
+  function subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  return {read, write, writeAs, subscribe, getTime};
+}
+
+/** @typedef {ReturnType<typeof createDatabase>} Database */
