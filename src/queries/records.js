@@ -1,0 +1,114 @@
+import {formatTimestamp, getNextTimestamp} from '../domain/dates';
+import {RuleError} from '../domain/RuleError';
+
+// 500 rows of the widest table stay below SQLite's limit of 32,766 parameters.
+const ROWS_PER_STATEMENT = 500;
+
+/** SQL for a list passed as one parameter: `WHERE id IN ${JSON_LIST}`, bound to `encodeList(ids)`. */
+export const JSON_LIST = '(SELECT value FROM json_each(?))';
+
+/** @param {Iterable<string>} values Duplicates are removed. */
+export function encodeList(values) {
+  return JSON.stringify([...new Set(values)]);
+}
+
+function getColumnName(field) {
+  return field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+}
+
+/** Converts the 0 and 1 of the table's boolean columns, in place. */
+export function decodeRows(table, rows) {
+  for (const row of rows) {
+    for (const field of table.booleanFields) {
+      row[field] = Boolean(row[field]);
+    }
+  }
+  return rows;
+}
+
+/** @param {string} clauses Constant SQL that follows the table name. Values go in `parameters`. */
+export async function selectRecords(connection, table, clauses, parameters) {
+  const sql = `SELECT * FROM ${table.name} ${clauses}`;
+  return decodeRows(table, await connection.query(sql, parameters));
+}
+
+/** The record with this id, deleted or not, or null. */
+export async function findRecord(connection, table, id) {
+  const [record] = await selectRecords(connection, table, 'WHERE id = ?', [id]);
+  return record ?? null;
+}
+
+/** Throws a RuleError if the record is gone, as after a delete on another phone. */
+export async function requireRecord(connection, table, id) {
+  const record = await findRecord(connection, table, id);
+  if (!record || record.deletedAt) {
+    throw new RuleError(
+      'recordDeleted',
+      `${table.name} row ${id} is missing or deleted`,
+    );
+  }
+  return record;
+}
+
+/** Inserts the records as given, replacing rows that have the same primary key. */
+export async function storeRecords(connection, table, records) {
+  const columns = table.fields.map(getColumnName).join(', ');
+  const rowPlaceholder = `(${table.fields.map(() => '?').join(', ')})`;
+  for (let start = 0; start < records.length; start += ROWS_PER_STATEMENT) {
+    const batch = records.slice(start, start + ROWS_PER_STATEMENT);
+    const parameters = [];
+    for (const record of batch) {
+      for (const field of table.fields) {
+        parameters.push(record[field]);
+      }
+    }
+    await connection.query(
+      `INSERT OR REPLACE INTO ${table.name} (${columns})
+       VALUES ${batch.map(() => rowPlaceholder).join(', ')}`,
+      parameters,
+    );
+  }
+}
+
+export function getTimestamp(connection) {
+  return formatTimestamp(connection.getTime());
+}
+
+/** A new, dirty record. It is not stored. */
+export function buildRecord(connection, fields) {
+  const timestamp = getTimestamp(connection);
+  return {
+    id: connection.createId(),
+    createdAt: timestamp,
+    updatedAt: timestamp,
+    deletedAt: null,
+    dirty: true,
+    ...fields,
+  };
+}
+
+/** The next, dirty version of a record. It is not stored. */
+export function reviseRecord(connection, record, changes) {
+  return {
+    ...record,
+    ...changes,
+    updatedAt: getNextTimestamp(connection.getTime(), record.updatedAt),
+    dirty: true,
+  };
+}
+
+/** Stores and returns the next version of a record. Changes that alter nothing are not a version. */
+export async function updateRecord(connection, table, record, changes) {
+  if (Object.keys(changes).every(field => changes[field] === record[field])) {
+    return record;
+  }
+  const revision = reviseRecord(connection, record, changes);
+  await storeRecords(connection, table, [revision]);
+  return revision;
+}
+
+export function softDeleteRecord(connection, table, record) {
+  return updateRecord(connection, table, record, {
+    deletedAt: getTimestamp(connection),
+  });
+}

@@ -1,0 +1,93 @@
+import {getNextTimestamp} from '../domain/dates';
+import {MAX_RESTOCK_QUANTITY} from '../domain/limits';
+import {RuleError} from '../domain/RuleError';
+import {encodeList, JSON_LIST, storeRecords} from './records';
+import {STOCK_MOVES} from './tables';
+
+/** Recomputes stock as the latest count plus the moves after it. */
+export async function refreshStock(connection, productIds) {
+  await connection.query(
+    `INSERT OR REPLACE INTO product_stock (product_id, stock)
+     SELECT product.value, coalesce(latest_count.counted_quantity, 0) + (
+       SELECT coalesce(sum(delta), 0) FROM stock_moves
+       WHERE product_id = product.value
+         AND (created_at, id) > (coalesce(latest_count.created_at, ''), coalesce(latest_count.id, ''))
+     )
+     FROM json_each(?) AS product
+     LEFT JOIN stock_moves AS latest_count ON latest_count.id = (
+       SELECT id FROM stock_moves
+       WHERE product_id = product.value AND counted_quantity IS NOT NULL
+       ORDER BY created_at DESC, id DESC LIMIT 1
+     )`,
+    [encodeList(productIds)],
+  );
+}
+
+/**
+ * Stores moves after each product's latest one, even if the clock is behind, and refreshes stock.
+ *
+ * @param {Array<{productId: string, delta: number, reason: string, refId?: string,
+ *   countedQuantity?: number}>} moves At most one per product.
+ */
+export async function appendStockMoves(connection, moves) {
+  const productIds = moves.map(move => move.productId);
+  const rows = await connection.query(
+    `SELECT value AS product_id,
+       (SELECT max(created_at) FROM stock_moves WHERE product_id = value) AS created_at
+     FROM json_each(?)`,
+    [encodeList(productIds)],
+  );
+  const latestTimestamps = new Map(
+    rows.map(row => [row.productId, row.createdAt]),
+  );
+  const records = moves.map(move => {
+    const timestamp = getNextTimestamp(
+      connection.getTime(),
+      latestTimestamps.get(move.productId),
+    );
+    return {
+      id: connection.createId(),
+      createdAt: timestamp,
+      updatedAt: timestamp,
+      // A sale's moves are pushed with the sale, which carries the flag.
+      dirty: !move.refId,
+      ...move,
+    };
+  });
+  await storeRecords(connection, STOCK_MOVES, records);
+  await refreshStock(connection, productIds);
+}
+
+export async function restockProduct(connection, {productId, quantity}) {
+  if (quantity < 1 || quantity > MAX_RESTOCK_QUANTITY) {
+    throw new RuleError(
+      'restockQuantity',
+      `quantity is ${quantity}; expected 1 to ${MAX_RESTOCK_QUANTITY}`,
+    );
+  }
+  await appendStockMoves(connection, [
+    {productId, delta: quantity, reason: 'restock'},
+  ]);
+}
+
+/**
+ * Sets the stock of each product to a counted quantity.
+ *
+ * @param {Array<{productId: string, countedQuantity: number}>} counts
+ * @returns {Promise<Array<{productId: string, delta: number}>>} The differences from the old stock.
+ */
+export async function recordStockCounts(connection, counts) {
+  const rows = await connection.query(
+    `SELECT product_id, stock FROM product_stock WHERE product_id IN ${JSON_LIST}`,
+    [encodeList(counts.map(count => count.productId))],
+  );
+  const stocks = new Map(rows.map(row => [row.productId, row.stock]));
+  const moves = counts.map(({productId, countedQuantity}) => ({
+    productId,
+    countedQuantity,
+    delta: countedQuantity - (stocks.get(productId) ?? 0),
+    reason: 'adjust',
+  }));
+  await appendStockMoves(connection, moves);
+  return moves;
+}
