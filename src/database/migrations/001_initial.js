@@ -34,6 +34,7 @@ export default [
     dirty INTEGER NOT NULL
   ) STRICT, WITHOUT ROWID`,
   'CREATE INDEX products_dirty ON products (id) WHERE dirty',
+  'CREATE INDEX products_deleted ON products (id) WHERE deleted_at IS NOT NULL',
 
   `CREATE TABLE events (
     id TEXT PRIMARY KEY,
@@ -55,6 +56,7 @@ export default [
   ) STRICT, WITHOUT ROWID`,
   'CREATE INDEX events_by_status ON events (status, date) WHERE deleted_at IS NULL',
   'CREATE INDEX events_dirty ON events (id) WHERE dirty',
+  'CREATE INDEX events_deleted ON events (id) WHERE deleted_at IS NOT NULL',
 
   `CREATE TABLE sales (
     id TEXT PRIMARY KEY,
