@@ -1,0 +1,71 @@
+import {WriteSource} from '../../database/createDatabase';
+import {getOwner, removeOwner} from '../../queries/account';
+import {changeAccountCurrency} from '../../queries/syncCurrency';
+import {SyncStatus} from '../sync/SyncStatus';
+import {eraseDevice} from './eraseDevice';
+import {Outcome} from './Outcome';
+
+function getSyncFailure(status) {
+  return {
+    outcome:
+      status === SyncStatus.OFF ? Outcome.SESSION_EXPIRED : Outcome.SYNC_FAILED,
+  };
+}
+
+/** @param {import('./createAccountService').AccountContext} context */
+export function createSettingsActions(context) {
+  const {api, database, session, sync} = context;
+
+  /**
+   * Syncs, erases the phone and revokes the token. The token is revoked last, so that it can
+   * still upload a sale that stopped the erase.
+   *
+   * @param {number} [confirmedCount] The `unsyncedCount` that the vendor agreed to lose.
+   */
+  async function signOut(confirmedCount = 0) {
+    const token = session.getToken();
+    await sync.syncNow();
+    await eraseDevice(context, confirmedCount);
+    session.revoke(token);
+  }
+
+  /** For a phone without an account. With one, unsynced changes stop it as they stop a sign-out. */
+  function eraseData() {
+    return eraseDevice(context, 0);
+  }
+
+  /** @param {{keepRecords: boolean}} options */
+  async function deleteAccount({keepRecords}) {
+    const token = session.getToken();
+    if (!token) {
+      return {outcome: Outcome.SESSION_EXPIRED};
+    }
+    if (keepRecords) {
+      const status = await sync.syncNow();
+      // A phone in another currency can never complete a sync, and keeps what it has.
+      if (![SyncStatus.SYNCED, SyncStatus.CURRENCY_MISMATCH].includes(status)) {
+        return getSyncFailure(status);
+      }
+    }
+    await session.endAfter(() => api.deleteAccount({token}));
+    if (keepRecords) {
+      await database.writeAs(WriteSource.DEVICE, removeOwner);
+      await sync.resetState();
+    } else {
+      await eraseDevice(context, Infinity);
+    }
+  }
+
+  /** Rejects with the RuleError `currencyLocked` if the phone has a sale, or the sync brings one. */
+  async function changeCurrency(currency) {
+    if (await database.read(getOwner)) {
+      const status = await sync.syncNow();
+      if (status !== SyncStatus.SYNCED) {
+        return getSyncFailure(status);
+      }
+    }
+    await database.write(changeAccountCurrency, currency);
+  }
+
+  return {signOut, eraseData, deleteAccount, changeCurrency};
+}

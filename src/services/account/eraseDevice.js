@@ -1,0 +1,27 @@
+import {WriteSource} from '../../database/createDatabase';
+import {getDefaultCurrency} from '../../domain/currencies';
+import {compactDatabase, eraseAllTables} from '../../queries/account';
+
+const CACHED_CURRENCY_KEY = 'currency';
+
+/**
+ * Returns the phone to a fresh install. Throws an UnsyncedChangesError, with nothing erased, if
+ * more than `confirmedCount` changes are unsynced.
+ *
+ * @param {import('./createAccountService').AccountContext} context
+ */
+export async function eraseDevice(context, confirmedCount) {
+  const {database, deviceLocale, session, settingsStore, sync} = context;
+  await session.endAfter(() =>
+    database.writeAs(WriteSource.SYNC, eraseAllTables, {
+      confirmedCount,
+      defaultCurrency: getDefaultCurrency(deviceLocale),
+    }),
+  );
+  context.onErase();
+
+  // Everything that is stored outside the database's tables is removed here.
+  await sync.resetState();
+  await settingsStore.removeItem(CACHED_CURRENCY_KEY);
+  await database.read(compactDatabase);
+}
