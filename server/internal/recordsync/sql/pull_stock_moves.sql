@@ -1,0 +1,13 @@
+SELECT id, product_id, delta, reason, NULL::uuid AS ref_id, counted_quantity, created_at, updated_at
+FROM stock_moves
+WHERE user_id = $1 AND synced_at > $2 AND synced_at <= $3
+UNION ALL
+SELECT id, product_id, delta, reason, sale_id, NULL, created_at, updated_at
+FROM sale_stock_moves
+WHERE user_id = $1 AND sale_id = ANY (ARRAY(
+  SELECT id FROM sales WHERE user_id = $1 AND synced_at > $2 AND synced_at <= $3
+  UNION ALL
+  SELECT id FROM tombstones
+  WHERE user_id = $1 AND synced_at > $2 AND synced_at <= $3 AND record_type = 'sale'
+))
+ORDER BY created_at, id;
