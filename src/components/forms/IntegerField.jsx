@@ -1,0 +1,5 @@
+import TextField from './TextField';
+
+export default function IntegerField(props) {
+  return <TextField inputMode="numeric" selectTextOnFocus {...props} />;
+}

@@ -1,0 +1,26 @@
+import {getSale, listSales} from '../queries/saleLists';
+import {deleteSale, updateSale} from '../queries/sales';
+import {
+  useDatabaseMutation,
+  useDatabaseQuery,
+  usePagedDatabaseQuery,
+} from './useDatabase';
+
+/** @param {{eventId?: string, day?: string}} [filter] */
+export function useSales(filter = {}) {
+  return usePagedDatabaseQuery(['sales', filter], (connection, page) =>
+    listSales(connection, {...filter, ...page}),
+  );
+}
+
+export function useSale(id) {
+  return useDatabaseQuery(['sale', id], connection => getSale(connection, id));
+}
+
+export function useUpdateSale() {
+  return useDatabaseMutation(updateSale);
+}
+
+export function useDeleteSale() {
+  return useDatabaseMutation(deleteSale);
+}
