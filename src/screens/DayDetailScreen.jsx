@@ -1,0 +1,5 @@
+import Screen from '../components/common/Screen';
+
+export default function DayDetailScreen() {
+  return <Screen title="DayDetail" />;
+}
