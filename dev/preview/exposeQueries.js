@@ -1,0 +1,11 @@
+const queryModules = import.meta.glob(
+  ['../../src/queries/*.js', '!**/*.test.js'],
+  {eager: true},
+);
+const queries = Object.assign({}, ...Object.values(queryModules));
+
+/** Lets the browser console and the end-to-end tests call `runQuery('createProduct', {…})`. */
+export function exposeQueries(database) {
+  globalThis.runQuery = (name, ...args) =>
+    database.write(queries[name], ...args);
+}

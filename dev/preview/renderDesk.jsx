@@ -1,0 +1,16 @@
+/** Shows the app in a phone-sized frame, which gives it a phone's window dimensions. */
+export function renderDesk(root) {
+  root.render(
+    <main className="desk">
+      <iframe className="phone" title="Awning" src={`/${location.search}`} />
+      <aside className="sidebar">
+        <h1>Awning preview</h1>
+        <p>
+          The phone app, with browser stand-ins for its native services. Open{' '}
+          <a href="/">your own records</a> or{' '}
+          <a href="/?demo">a season of sample data</a>.
+        </p>
+      </aside>
+    </main>,
+  );
+}
