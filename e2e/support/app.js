@@ -1,0 +1,84 @@
+export function getButton(scope, name) {
+  return scope.getByRole('button', {name, exact: true});
+}
+
+export function getField(scope, name) {
+  return scope.getByRole('textbox', {name, exact: true});
+}
+
+export function getChoice(scope, name) {
+  return scope.getByRole('radio', {name, exact: true});
+}
+
+/** A Figure or ValueRow, by its label and value: `getFigure(page, 'Revenue $16.00')`. */
+export function getFigure(scope, name) {
+  return scope.getByRole('group', {name, exact: true});
+}
+
+/** Text on the focused screen. Screens in the background stay in the page. */
+export function getText(page, text) {
+  return page
+    .getByText(text, {exact: true})
+    .and(page.locator(':not([aria-hidden="true"] *)'));
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', {name}).click();
+}
+
+/** Opens a fresh install without an account. */
+export async function openApp(page) {
+  await page.goto('/');
+  await page.getByRole('tab', {name: 'Today'}).waitFor();
+}
+
+export async function openDemo(page, variant = '') {
+  await page.goto(`/?demo=${variant}`);
+  await page.getByRole('tab', {name: 'Today'}).waitFor({timeout: 90_000});
+}
+
+/** Runs a function of src/queries/ in the page, to set up records. */
+export function runQuery(page, name, ...args) {
+  return page.evaluate(call => globalThis.runQuery(...call), [name, ...args]);
+}
+
+/** @returns {Promise<string>} The product id. */
+export function seedProduct(page, fields) {
+  return runQuery(page, 'createProduct', {
+    name: 'Honey jar',
+    priceMinor: 800,
+    unitCostMinor: 300,
+    stock: 10,
+    ...fields,
+  });
+}
+
+/** Completes the date or time picker that the previous action opened. */
+export async function pickDateTime(page, text) {
+  await page.getByLabel(/^Picked (date|time)$/).fill(text);
+  await getButton(page, 'Set').click();
+}
+
+function installStatementFault(pattern) {
+  globalThis.failingSqlPattern = pattern;
+  const {postMessage} = Worker.prototype;
+  Worker.prototype.postMessage = function (request) {
+    const isFailing = globalThis.failingSqlPattern?.test(request.sql);
+    postMessage.call(
+      this,
+      isFailing ? {...request, sql: 'INVALID SQL'} : request,
+    );
+  };
+}
+
+/** Makes SQLite reject the statements that match `pattern`, in this page and after a reload. */
+export async function failStatements(page, pattern) {
+  await page.addInitScript(installStatementFault, pattern);
+  await page.evaluate(installStatementFault, pattern);
+}
+
+export function stopFailingStatements(page) {
+  return page.evaluate(() => {
+    globalThis.failingSqlPattern = null;
+  });
+}
