@@ -8,6 +8,7 @@ import {PaperProvider, Portal} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import CrashFallback from './components/app/CrashFallback';
 import DatabaseProvider from './components/app/DatabaseProvider';
+import SessionProvider from './components/app/SessionProvider';
 import ConfirmProvider from './components/common/ConfirmProvider';
 import {ServicesContext} from './context/ServicesContext';
 import {createSnackbarStore, SnackbarContext} from './context/SnackbarContext';
@@ -48,9 +49,11 @@ export default function App({services}) {
           <ServicesContext value={services}>
             <PaperProvider theme={themes.paper}>
               <ErrorBoundary FallbackComponent={CrashFallback}>
-                <DatabaseProvider>
-                  <Navigation theme={themes.navigation} />
-                </DatabaseProvider>
+                <SessionProvider>
+                  <DatabaseProvider>
+                    <Navigation theme={themes.navigation} />
+                  </DatabaseProvider>
+                </SessionProvider>
               </ErrorBoundary>
               <DatePickerHost />
             </PaperProvider>

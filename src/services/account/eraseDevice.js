@@ -2,7 +2,7 @@ import {WriteSource} from '../../database/createDatabase';
 import {getDefaultCurrency} from '../../domain/currencies';
 import {compactDatabase, eraseAllTables} from '../../queries/account';
 
-const CACHED_CURRENCY_KEY = 'currency';
+export const CACHED_CURRENCY_KEY = 'currency';
 
 /**
  * Returns the phone to a fresh install. Throws an UnsyncedChangesError, with nothing erased, if
