@@ -3,6 +3,7 @@ import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {chromium} from '@playwright/test';
+import {findChromium} from '../e2e/support/findChromium.js';
 
 const PROJECT_ROOT = fileURLToPath(new URL('..', import.meta.url));
 const ANDROID_RESOURCES = 'android/app/src/main/res';
@@ -45,7 +46,7 @@ const images = [
 
 const logo = await readFile(new URL('logo.svg', import.meta.url), 'utf8');
 const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+  executablePath: findChromium(),
 });
 try {
   const page = await browser.newPage();

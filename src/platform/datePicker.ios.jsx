@@ -5,6 +5,7 @@ import DatePickerModal from './DatePickerModal';
 
 const listeners = new Set();
 let pendingRequest = null;
+let requestCount = 0;
 
 function subscribe(listener) {
   listeners.add(listener);
@@ -25,8 +26,9 @@ async function pickDateTime(options) {
     return null;
   }
   Keyboard.dismiss();
+  requestCount += 1;
   const date = await new Promise(resolve =>
-    setPendingRequest({options, resolve}),
+    setPendingRequest({id: requestCount, options, resolve}),
   );
   setPendingRequest(null);
   return date && clampDate(date, options);
@@ -39,9 +41,9 @@ function DatePickerHost() {
   }
   return (
     <DatePickerModal
+      key={request.id}
       {...request.options}
-      onConfirm={request.resolve}
-      onCancel={() => request.resolve(null)}
+      onClose={request.resolve}
     />
   );
 }
