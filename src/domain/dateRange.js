@@ -1,0 +1,83 @@
+import {
+  differenceInCalendarDays,
+  differenceInCalendarMonths,
+  startOfMonth,
+  subMonths,
+  subYears,
+} from 'date-fns';
+import {addCalendarDays, formatCalendarDate, parseCalendarDate} from './dates';
+
+/** @typedef {{startDate: string, endDate: string}} DateRange Inclusive, YYYY-MM-DD. */
+
+const RANGE_PRESETS = {
+  last7Days: today => ({startDate: addCalendarDays(today, -6), endDate: today}),
+  last30Days: today => ({
+    startDate: addCalendarDays(today, -29),
+    endDate: today,
+  }),
+  last12Months: today => ({
+    startDate: formatCalendarDate(
+      subMonths(startOfMonth(parseCalendarDate(today)), 11),
+    ),
+    endDate: today,
+  }),
+};
+
+/**
+ * @param {keyof typeof RANGE_PRESETS} preset
+ * @param {string} today YYYY-MM-DD
+ * @returns {DateRange}
+ */
+export function getPresetRange(preset, today) {
+  return RANGE_PRESETS[preset](today);
+}
+
+/** @param {DateRange} range */
+export function countRangeDays({startDate, endDate}) {
+  return (
+    differenceInCalendarDays(
+      parseCalendarDate(endDate),
+      parseCalendarDate(startDate),
+    ) + 1
+  );
+}
+
+/** Whether a range starts on the first of a month and ends in its twelfth month. */
+export function isTwelveMonthRange({startDate, endDate}) {
+  const monthDifference = differenceInCalendarMonths(
+    parseCalendarDate(endDate),
+    parseCalendarDate(startDate),
+  );
+  return startDate.endsWith('-01') && monthDifference === 11;
+}
+
+function subtractYear(calendarDate) {
+  return formatCalendarDate(subYears(parseCalendarDate(calendarDate), 1));
+}
+
+/**
+ * The period that a range is compared with: the same number of days just before it. Twelve months
+ * are compared with the same dates a year earlier, so that both cover the same seasons.
+ *
+ * @param {DateRange} range
+ * @returns {DateRange}
+ */
+export function getPreviousRange(range) {
+  if (isTwelveMonthRange(range)) {
+    return {
+      startDate: subtractYear(range.startDate),
+      endDate: subtractYear(range.endDate),
+    };
+  }
+  return {
+    startDate: addCalendarDays(range.startDate, -countRangeDays(range)),
+    endDate: addCalendarDays(range.startDate, -1),
+  };
+}
+
+/** "May 21 – Jun 19", or one date for a range of one day. */
+export function formatRange({startDate, endDate}, {formatShortDate}) {
+  return startDate === endDate
+    ? formatShortDate(startDate)
+    : `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`;
+}
