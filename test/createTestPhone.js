@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {AxiosError} from 'axios';
 import {createCloudServices} from '../src/services/createCloudServices';
 import {createTestClock, createTestDatabase} from './factories';
@@ -9,6 +10,10 @@ import {
 } from './fakeServices';
 
 export const TEST_EMAIL = 'maya@example.com';
+
+export function createUniqueEmail() {
+  return `${randomUUID()}@example.com`;
+}
 
 export function createNetworkError() {
   return new AxiosError('Network Error', AxiosError.ERR_NETWORK);
