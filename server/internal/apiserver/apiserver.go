@@ -81,7 +81,7 @@ func Run(ctx context.Context, listener net.Listener, options Options) error {
 		IdleTimeout:  2 * time.Minute,
 	}
 	options.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
-	return serveUntilDone(ctx, server, listener)
+	return serveUntilDone(ctx, server, listener, options.Logger)
 }
 
 func newServices(pool *pgxpool.Pool, options Options) httpapi.Services {
@@ -106,7 +106,7 @@ func newServices(pool *pgxpool.Pool, options Options) httpapi.Services {
 	}
 }
 
-func serveUntilDone(ctx context.Context, server *http.Server, listener net.Listener) error {
+func serveUntilDone(ctx context.Context, server *http.Server, listener net.Listener, logger *slog.Logger) error {
 	defer server.Close()
 	serveResult := make(chan error, 1)
 	go func() { serveResult <- server.Serve(listener) }()
@@ -116,6 +116,7 @@ func serveUntilDone(ctx context.Context, server *http.Server, listener net.Liste
 	case <-ctx.Done():
 	}
 
+	logger.InfoContext(ctx, "shutting down")
 	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 	defer cancel()
 	if err := server.Shutdown(shutdownCtx); err != nil {

@@ -83,6 +83,8 @@ func (hub *Hub) listen(ctx context.Context) error {
 	}
 	conn := pooled.Hijack()
 	defer conn.Close(ctx)
+	// What ends this connection has usually ended the pooled ones too, and each would fail a request.
+	defer hub.pool.Reset()
 	if _, err := conn.Exec(ctx, "LISTEN "+notificationChannel); err != nil {
 		return fmt.Errorf("listen: %w", err)
 	}
