@@ -9,6 +9,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import CrashFallback from './components/app/CrashFallback';
 import DatabaseProvider from './components/app/DatabaseProvider';
 import SessionProvider from './components/app/SessionProvider';
+import CartProvider from './components/cart/CartProvider';
 import ConfirmProvider from './components/common/ConfirmProvider';
 import {ServicesContext} from './context/ServicesContext';
 import {createSnackbarStore, SnackbarContext} from './context/SnackbarContext';
@@ -23,12 +24,14 @@ function Navigation({theme}) {
   return (
     <SnackbarContext value={snackbarStore}>
       <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
-        <ConfirmProvider>
-          {/* Sheets render here, inside the providers above. Confirmations render over them. */}
-          <Portal.Host>
-            <RootStack />
-          </Portal.Host>
-        </ConfirmProvider>
+        <CartProvider>
+          <ConfirmProvider>
+            {/* Sheets render here, inside the providers above. Confirmations render over them. */}
+            <Portal.Host>
+              <RootStack />
+            </Portal.Host>
+          </ConfirmProvider>
+        </CartProvider>
       </NavigationContainer>
     </SnackbarContext>
   );

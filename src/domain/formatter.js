@@ -31,7 +31,9 @@ function createNumberFormatter(languageTag, currency) {
   const decimalSeparator = tenthsFormat.format(1.5).includes(',') ? ',' : '.';
 
   const formatAmount = amountMinor =>
-    formatSigned(amountFormat, amountMinor / minorPerMajor);
+    amountMinor === null
+      ? NO_VALUE
+      : formatSigned(amountFormat, amountMinor / minorPerMajor);
 
   return {
     currency,
@@ -41,7 +43,7 @@ function createNumberFormatter(languageTag, currency) {
       .format(0)
       .replace(integerFormat.format(0), '')
       .trim(),
-    /** "−$14.50" */
+    /** "−$14.50", or "—" for null. */
     formatAmount,
     /** "$40" for a whole amount, otherwise as `formatAmount`. */
     formatShortAmount: amountMinor =>
@@ -53,6 +55,9 @@ function createNumberFormatter(languageTag, currency) {
       amountMinor === null
         ? ''
         : formatDecimal(amountMinor, fractionDigits, decimalSeparator),
+    /** Basis points as the text of a percent field: 260 gives "2.6". */
+    formatPercentInput: basisPoints =>
+      String(basisPoints / 100).replace('.', decimalSeparator),
     formatInteger: value => formatSigned(integerFormat, value),
     /** Tenths of a percent as "−125.0%", or "—" for null. */
     formatMargin: tenths =>

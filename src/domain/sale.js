@@ -53,7 +53,8 @@ export function calculateCardFee(
         cardFeeFixedMinor;
 }
 
-function validateLines(lines, currency) {
+/** Throws a RuleError if the number of lines or a quantity is out of range. */
+export function validateLines(lines) {
   if (lines.length < 1 || lines.length > MAX_SALE_LINES) {
     throw new RuleError(
       'lineCount',
@@ -68,7 +69,9 @@ function validateLines(lines, currency) {
       );
     }
   }
-  const subtotalMinor = calculateSubtotal(lines);
+}
+
+function validateSubtotal(subtotalMinor, currency) {
   if (subtotalMinor > convertToMinor(MAX_AMOUNT, currency)) {
     throw new RuleError(
       'saleTooLarge',
@@ -85,9 +88,11 @@ function validateLines(lines, currency) {
  */
 export function calculatePayment(draft, currency) {
   const {lines, method, discountMinor = 0} = draft;
-  validateLines(lines, currency);
+  const subtotalMinor = calculateSubtotal(lines);
+  validateLines(lines);
+  validateSubtotal(subtotalMinor, currency);
 
-  const totalMinor = calculateSubtotal(lines) - discountMinor;
+  const totalMinor = subtotalMinor - discountMinor;
   if (discountMinor < 0 || totalMinor < 0) {
     throw new RuleError(
       'discountRange',

@@ -1,4 +1,4 @@
-import {getSale, listSales} from '../queries/saleLists';
+import {getSale, listSales, listSalesWithDayTotals} from '../queries/saleLists';
 import {deleteSale, updateSale} from '../queries/sales';
 import {
   useDatabaseMutation,
@@ -11,6 +11,10 @@ export function useSales(filter = {}) {
   return usePagedDatabaseQuery(['sales', filter], (connection, page) =>
     listSales(connection, {...filter, ...page}),
   );
+}
+
+export function useSalesByDay() {
+  return usePagedDatabaseQuery(['salesByDay'], listSalesWithDayTotals);
 }
 
 export function useSale(id) {

@@ -1,5 +1,6 @@
 import {encodeList, findRecord, JSON_LIST, selectRecords} from './records';
 import {EVENTS, SALES} from './tables';
+import {listDailyTotals} from './totals';
 
 export const SALES_PAGE_SIZE = 50;
 
@@ -60,4 +61,18 @@ export async function listSales(
     [...filters.flatMap(([, ...parameters]) => parameters), limit],
   );
   return attachSaleLines(connection, sales);
+}
+
+/** A page of `listSales`, each sale with the `dayTotals` of all sales on its day. */
+export async function listSalesWithDayTotals(connection, page) {
+  const sales = await listSales(connection, page);
+  if (sales.length === 0) {
+    return sales;
+  }
+  const days = await listDailyTotals(connection, {
+    startDate: sales.at(-1).day,
+    endDate: sales[0].day,
+  });
+  const totalsByDay = new Map(days.map(totals => [totals.day, totals]));
+  return sales.map(sale => ({...sale, dayTotals: totalsByDay.get(sale.day)}));
 }

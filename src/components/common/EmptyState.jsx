@@ -1,10 +1,9 @@
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import Button from './Button';
 import IconTile from './IconTile';
 import StallIllustration from './StallIllustration';
 import Text from './Text';
-
-const SHORT_WINDOW_HEIGHT = 640;
 
 /**
  * Says why there is nothing to show, and what to do next. Without an `icon` it draws the stall.
@@ -20,7 +19,7 @@ export default function EmptyState({
   secondaryAction,
   isInline = false,
 }) {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const isSmall = isInline || isShortWindow;
 
   const content = (

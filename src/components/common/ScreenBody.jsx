@@ -5,6 +5,7 @@ import {
   OVERLAY_CLEARANCE,
   SCREEN_MARGIN,
 } from '../../theme/tokens';
+import {useFocusedInputScroll} from '../../hooks/useFocusedInputScroll';
 import Overlay from './Overlay';
 
 /**
@@ -21,6 +22,7 @@ export default function ScreenBody({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const scrollProps = useFocusedInputScroll();
   const bottomInset = hasBottomInset ? insets.bottom : 0;
   const paddingBottom = bottomInset + (overlay ? OVERLAY_CLEARANCE : 72);
 
@@ -28,6 +30,7 @@ export default function ScreenBody({
     <View style={styles.body}>
       {isScrollable ? (
         <ScrollView
+          {...scrollProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.column,

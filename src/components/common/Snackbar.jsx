@@ -58,7 +58,7 @@ export default function Snackbar() {
 
 const styles = StyleSheet.create({
   snackbar: {
-    minHeight: 54,
+    minHeight: 60,
     paddingHorizontal: 16,
     borderRadius: RADII.card,
     flexDirection: 'row',

@@ -20,6 +20,7 @@ export default function TextField({
   isLarge = false,
   isLast = false,
   multiline = false,
+  validatesWhileTyping = false,
   onFocus,
   onBlur,
   ...props
@@ -28,7 +29,8 @@ export default function TextField({
   const inputRegistry = useContext(InputRegistryContext);
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
-  const visibleError = touched ? error : undefined;
+  const visibleError =
+    touched || (validatesWhileTyping && value !== '') ? error : undefined;
 
   useEffect(() => {
     inputRegistry.set(name, inputRef);

@@ -1,0 +1,126 @@
+import {
+  failStatements,
+  getButton,
+  getChoice,
+  getField,
+  openApp,
+  runQuery,
+  seedProduct,
+  stopFailingStatements,
+} from '../support/app';
+import {test} from '../support/scene';
+import {
+  addToCart,
+  getSaveSaleButton,
+  getTile,
+  openLatestSale,
+  openPayment,
+} from '../support/selling';
+
+function closeSheet(page) {
+  return page
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Close'})
+    .click({position: {x: 10, y: 10}});
+}
+
+test('Today while selling', async ({demoPage: page, captureState}) => {
+  await captureState('today');
+  await addToCart(page, 'Honey jar', 2);
+  await addToCart(page, 'Cookies');
+  await captureState('today-cart');
+  await failStatements(page, /INTO sales/);
+  await getButton(page, 'Cash').click();
+  await captureState('today-save-failed');
+  await stopFailingStatements(page);
+  await getButton(page, 'Cash').click();
+  await captureState('today-saved');
+  await addToCart(page, 'Hot honey', 4);
+  await captureState('today-past-stock');
+  await getTile(page, 'Honey jar').click({delay: 800});
+  await captureState('today-quantity-sheet');
+  await closeSheet(page);
+  await getButton(page, 'Amount').click();
+  await getButton(page, 'Add to sale').click();
+  await captureState('today-amount-sheet-invalid');
+  await closeSheet(page);
+  await getButton(page, 'Search products').click();
+  await page.getByRole('searchbox').fill('marmalade');
+  await captureState('today-no-match');
+});
+
+test('Today on a new phone', async ({page, captureState}) => {
+  await openApp(page);
+  await captureState('today-no-products');
+  await seedProduct(page, {active: false});
+  await captureState('today-no-active-products');
+  await seedProduct(page, {name: 'Oat soap'});
+  const eventId = await runQuery(page, 'createEvent', {
+    name: 'Spring Fair',
+    date: '2026-04-18',
+    boothFeeMinor: 3000,
+  });
+  await getButton(page, 'Recent sales').click();
+  await captureState('sales-empty');
+  await getButton(page, 'Go to Today').click();
+  await getButton(page, 'Start an event').click();
+  await captureState('today-start-event-sheet');
+  await closeSheet(page);
+  await runQuery(page, 'startEvent', eventId);
+  await captureState('today-overdue-event');
+  await failStatements(page, /FROM daily_sales/);
+  await seedProduct(page, {name: 'Lip balm'});
+  await captureState('today-load-error');
+  await failStatements(page, /PRAGMA/);
+  await page.reload();
+  await getButton(page, 'Try again').waitFor();
+  await captureState('startup-error');
+});
+
+test('Payment', async ({demoPage: page, captureState}) => {
+  await addToCart(page, 'Honey jar', 2);
+  await addToCart(page, 'Cookies');
+  await openPayment(page);
+  await getChoice(page, 'Exact').click();
+  await captureState('payment-cash');
+  await getChoice(page, 'Other').click();
+  await getField(page, 'Cash received').fill('5');
+  await captureState('payment-cash-short');
+  await page.getByRole('button', {name: /^Price of Honey jar/}).click();
+  await captureState('payment-price-sheet');
+  await closeSheet(page);
+  await getButton(page, 'Add discount').click();
+  await getChoice(page, 'Percent').click();
+  await getField(page, 'Percent off').fill('10');
+  await captureState('payment-discount-sheet');
+  await getButton(page, 'Apply').click();
+  await getChoice(page, 'Mixed').click();
+  await getField(page, 'Cash part').fill('99999999');
+  await captureState('payment-mixed-rejected');
+  await getField(page, 'Cash part').fill('5');
+  await failStatements(page, /INTO sales/);
+  await getSaveSaleButton(page).click();
+  await captureState('payment-save-failed');
+});
+
+test('Sales', async ({demoPage: page, captureState}) => {
+  await getButton(page, 'Recent sales').click();
+  await captureState('sales');
+  await getButton(page, 'Back').click();
+  await openLatestSale(page);
+  await captureState('sale-detail');
+  await getButton(page, 'Delete sale').click();
+  await captureState('sale-delete-dialog');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Edit sale').click();
+  await captureState('sale-edit');
+  await getButton(page, 'Add a product').click();
+  await captureState('sale-edit-product-sheet');
+  await page.getByRole('radio', {name: /^Cookies/}).click();
+  await getButton(page, 'Close').click();
+  await captureState('sale-edit-discard-dialog');
+  await getButton(page, 'Discard').click();
+  const [sale] = await runQuery(page, 'listSales');
+  await runQuery(page, 'deleteSale', sale.id);
+  await captureState('sale-deleted-elsewhere');
+});

@@ -1,0 +1,35 @@
+import {useFormikContext} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {useFormatter} from '../../context/FormatterContext';
+import {calculateCartTotals} from '../../domain/cart';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
+import ScreenFooter from '../common/ScreenFooter';
+import SubmitButton from '../forms/SubmitButton';
+import CardPartRow from './CardPartRow';
+
+/** The save button. Where the body may be scrolled out of view, it repeats the card part. */
+export default function PaymentFooter() {
+  const {t} = useTranslation('selling');
+  const {formatAmount} = useFormatter();
+  const {values, errors} = useFormikContext();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortWindow = useIsShortWindow();
+  const totalMinor = Math.max(calculateCartTotals(values).totalMinor, 0);
+  // With no cash part yet the button stays enabled, so that pressing it shows what is missing.
+  const hasVisibleError = Boolean(
+    errors.discount || (errors.cashPart && values.cashPart !== ''),
+  );
+
+  return (
+    <ScreenFooter>
+      {values.method === 'mixed' && (isKeyboardVisible || isShortWindow) && (
+        <CardPartRow variant="title" />
+      )}
+      <SubmitButton
+        label={t('payment.save', {amount: formatAmount(totalMinor)})}
+        disabled={hasVisibleError}
+      />
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+import {useRef} from 'react';
+import {TextInput} from 'react-native';
+
+// Leaves room for the field's error message.
+const SPACE_BELOW_INPUT = 32;
+
+/**
+ * Props for a ScrollView that keep its focused input in view when the keyboard shrinks it. iOS
+ * scrolls only at the moment of focus, which is before that.
+ */
+export function useFocusedInputScroll() {
+  const navigation = useNavigation();
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
+  const offsetRef = useRef(0);
+
+  function handleLayout({nativeEvent: {layout}}) {
+    const input = TextInput.State.currentlyFocusedInput();
+    if (!input || !navigation.isFocused()) {
+      return;
+    }
+    input.measureLayout(
+      contentRef.current,
+      (left, top, width, height) => {
+        const offset = top + height + SPACE_BELOW_INPUT - layout.height;
+        if (offset > offsetRef.current) {
+          scrollViewRef.current?.scrollTo({y: offset, animated: false});
+        }
+      },
+      // The input is in a sheet, outside this scroll view.
+      () => {},
+    );
+  }
+
+  function handleScroll({nativeEvent}) {
+    offsetRef.current = nativeEvent.contentOffset.y;
+  }
+
+  return {
+    ref: scrollViewRef,
+    innerViewRef: contentRef,
+    onLayout: handleLayout,
+    onScroll: handleScroll,
+    scrollEventThrottle: 100,
+  };
+}
