@@ -23,6 +23,15 @@ export function needsRestock(product) {
   );
 }
 
+/** @returns {{all: object[], restock: object[], archived: object[]}} `all` omits archived products. */
+export function groupProductsByFilter(products) {
+  return {
+    all: products.filter(product => !product.archived),
+    restock: products.filter(needsRestock),
+    archived: products.filter(product => product.archived),
+  };
+}
+
 export function searchProducts(products, searchText) {
   return filterBySearch(
     products,

@@ -1,5 +1,5 @@
 import {DEFAULT_LOW_STOCK_AT} from '../domain/limits';
-import {sortByText} from '../domain/product';
+import {listCategories, sortByText} from '../domain/product';
 import {
   buildRecord,
   decodeRows,
@@ -40,6 +40,14 @@ export async function listProducts(connection) {
 export async function getProduct(connection, id) {
   const rows = await connection.query(`${SELECT_PRODUCTS} AND id = ?`, [id]);
   return decodeRows(PRODUCTS, rows)[0] ?? null;
+}
+
+/** The distinct categories, archived products' included, and whether there is any product. */
+export async function getCatalogSummary(connection) {
+  const rows = await connection.query(
+    'SELECT DISTINCT category FROM products WHERE deleted_at IS NULL',
+  );
+  return {categories: listCategories(rows), hasProducts: rows.length > 0};
 }
 
 /**
@@ -87,6 +95,14 @@ export async function hasProductSales(connection, productId) {
     [productId],
   );
   return rows.length > 0;
+}
+
+/** The product with its `stock` and `hasSales`, or null. */
+export async function getProductDetail(connection, id) {
+  const product = await getProduct(connection, id);
+  return (
+    product && {...product, hasSales: await hasProductSales(connection, id)}
+  );
 }
 
 /** @returns {Promise<'archived'|'deleted'>} A product with sales is archived. */

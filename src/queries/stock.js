@@ -1,8 +1,8 @@
 import {getNextTimestamp} from '../domain/dates';
 import {MAX_RESTOCK_QUANTITY} from '../domain/limits';
 import {RuleError} from '../domain/RuleError';
-import {encodeList, JSON_LIST, storeRecords} from './records';
-import {STOCK_MOVES} from './tables';
+import {encodeList, JSON_LIST, requireRecord, storeRecords} from './records';
+import {PRODUCTS, STOCK_MOVES} from './tables';
 
 /** Recomputes stock as the latest count plus the moves after it. */
 export async function refreshStock(connection, productIds) {
@@ -65,6 +65,7 @@ export async function restockProduct(connection, {productId, quantity}) {
       `quantity is ${quantity}; expected 1 to ${MAX_RESTOCK_QUANTITY}`,
     );
   }
+  await requireRecord(connection, PRODUCTS, productId);
   await appendStockMoves(connection, [
     {productId, delta: quantity, reason: 'restock'},
   ]);
@@ -90,4 +91,19 @@ export async function recordStockCounts(connection, counts) {
   }));
   await appendStockMoves(connection, moves);
   return moves;
+}
+
+/**
+ * One page of a product's moves, newest first. `saleDeletedAt` is set for a deleted sale's moves.
+ *
+ * @param {{productId: string, after?: {createdAt: string, id: string}|null, limit: number}} page
+ */
+export function listStockMoves(connection, {productId, after, limit}) {
+  return connection.query(
+    `SELECT move.*, sales.deleted_at AS sale_deleted_at
+     FROM stock_moves AS move LEFT JOIN sales ON sales.id = move.ref_id
+     WHERE move.product_id = ? ${after ? 'AND (move.created_at, move.id) < (?, ?)' : ''}
+     ORDER BY move.created_at DESC, move.id DESC LIMIT ?`,
+    [productId, ...(after ? [after.createdAt, after.id] : []), limit],
+  );
 }

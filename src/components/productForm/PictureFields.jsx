@@ -1,0 +1,49 @@
+import {useFormikContext} from 'formik';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Button from '../common/Button';
+import ProductPicture from '../products/ProductPicture';
+import IconSheet from './IconSheet';
+
+const PLACEHOLDER_ICON = 'tag-outline';
+
+/** The product form's picture, and the buttons that set its `iconName` and `photoId`. */
+export default function PictureFields({productId}) {
+  const {t} = useTranslation('products', {keyPrefix: 'iconPicker'});
+  const {values, setFieldValue} = useFormikContext();
+  const [isChoosingIcon, setIsChoosingIcon] = useState(false);
+  const {name, iconName, photoId} = values;
+
+  return (
+    <View style={styles.row}>
+      <ProductPicture
+        size={72}
+        product={{
+          id: productId,
+          name,
+          iconName: iconName ?? (name.trim() ? null : PLACEHOLDER_ICON),
+          photoId,
+        }}
+      />
+      <Button
+        variant="outline"
+        isCompact
+        icon="shape-outline"
+        label={t('open')}
+        onPress={() => setIsChoosingIcon(true)}
+      />
+      {isChoosingIcon && (
+        <IconSheet
+          value={iconName}
+          onSelect={nextIconName => setFieldValue('iconName', nextIconName)}
+          onClose={() => setIsChoosingIcon(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12},
+});

@@ -1,0 +1,87 @@
+import {useNavigation} from '@react-navigation/native';
+import {useField} from 'formik';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormatter} from '../../context/FormatterContext';
+import {ROUTES} from '../../navigation/routes';
+import Button from '../common/Button';
+import SectionHeader from '../common/SectionHeader';
+import IntegerField from '../forms/IntegerField';
+import RestockSheet from '../stock/RestockSheet';
+
+/** The stock section of the product form. Its field follows the stored stock until it is edited. */
+export default function StockFields({product}) {
+  const {t} = useTranslation('products');
+  const navigation = useNavigation();
+  const {parseInteger} = useFormatter();
+  const [{value: typedText}, {error}, {setValue}] = useField('stock');
+  const [isRestocking, setIsRestocking] = useState(false);
+  const isStored = Boolean(product.id);
+  const storedText = isStored ? String(product.stock) : '';
+  const typedCount = error ? undefined : parseInteger(typedText).value;
+
+  // Saving a count typed before the restock would otherwise undo the restock.
+  function handleRestocked(quantity) {
+    setValue(typedCount === undefined ? null : String(typedCount + quantity));
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t('form.stockTitle')}
+        action={
+          isStored
+            ? {
+                label: t('form.history'),
+                onPress: () =>
+                  navigation.navigate(ROUTES.stockHistory, {
+                    productId: product.id,
+                  }),
+              }
+            : undefined
+        }
+      />
+      <View style={styles.row}>
+        <View style={styles.field}>
+          <IntegerField
+            name="stock"
+            label={t('form.stock')}
+            placeholder={storedText || '0'}
+            value={typedText ?? storedText}
+            onChangeText={text => setValue(text === storedText ? null : text)}
+          />
+        </View>
+        <View style={styles.field}>
+          <IntegerField name="lowStockAt" label={t('form.lowStockAt')} isLast />
+        </View>
+        {isStored && (
+          <Button
+            variant="tonal"
+            label={t('restock.action')}
+            style={styles.button}
+            onPress={() => setIsRestocking(true)}
+          />
+        )}
+      </View>
+      {isRestocking && (
+        <RestockSheet
+          product={{...product, stock: typedCount ?? product.stock}}
+          onRestocked={handleRestocked}
+          onClose={() => setIsRestocking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: 12,
+  },
+  field: {flexGrow: 1, flexBasis: 104},
+  button: {flexGrow: 1, minHeight: 54, marginTop: 8},
+});
