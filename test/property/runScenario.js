@@ -20,6 +20,23 @@ async function applyEdit({saleVersions}, phone, {name, ...parameters}) {
   }
 }
 
+async function editOffline(simulation, phone, edit) {
+  await phone.setOnline(false);
+  await applyEdit(simulation, phone, edit);
+  await phone.sync.waitUntilIdle();
+}
+
+function varyAmount(edit) {
+  return {...edit, amount: edit.amount + 1};
+}
+
+async function editOnTwoPhones(simulation, phone, {edit}) {
+  const otherPhone = simulation.phones.find(candidate => candidate !== phone);
+  await syncPhones(phone, otherPhone);
+  await editOffline(simulation, phone, edit);
+  await editOffline(simulation, otherPhone, varyAmount(edit));
+}
+
 /** Runs `task` online, then returns the phone to its previous state. */
 async function runOnline(phone, task) {
   const {networkMonitor} = phone;
@@ -31,6 +48,8 @@ async function runOnline(phone, task) {
 }
 
 async function syncWithFault(simulation, phone, {fault, requestIndex, edit}) {
+  // The same record is edited before the run, so that the fault has a push to act on.
+  await editOffline(simulation, phone, edit);
   let requestCount = 0;
   let restart = null;
   phone.intercept = async ({signal}, send) => {
@@ -43,7 +62,7 @@ async function syncWithFault(simulation, phone, {fault, requestIndex, edit}) {
     }
     const response = await send();
     if (fault === 'editInFlight') {
-      await applyEdit(simulation, phone, edit);
+      await applyEdit(simulation, phone, varyAmount(edit));
       return response;
     }
     if (fault === 'restartInFlight') {
@@ -63,6 +82,7 @@ const ACTIONS = {
   edit: (simulation, phone, {edit}) => applyEdit(simulation, phone, edit),
   setOnline: (simulation, phone, {isOnline}) => phone.setOnline(isOnline),
   sync: (simulation, phone) => runOnline(phone, phone.sync.syncNow),
+  editOnTwoPhones,
   syncWithFault,
   restart: (simulation, phone) => phone.restart(),
   signInAgain: ({email}, phone) => runOnline(phone, () => phone.signIn(email)),
@@ -118,6 +138,10 @@ export async function runScenario(server, email, {clockSkewsMs, steps}) {
     for (const skewMs of clockSkewsMs) {
       await addPhone(simulation, skewMs);
     }
+    for (const name of ['createProduct', 'createEvent', 'createSale']) {
+      await applyEdit(simulation, phones[0], {name, amount: 3});
+    }
+    await syncPhones(...phones);
     for (const {phoneIndex, elapsedMs, action} of steps) {
       simulation.trueClock.advanceTime(elapsedMs);
       await ACTIONS[action.type](simulation, phones[phoneIndex], action);

@@ -12,13 +12,13 @@ export const CACHED_CURRENCY_KEY = 'currency';
  */
 export async function eraseDevice(context, confirmedCount) {
   const {database, deviceLocale, session, settingsStore, sync} = context;
-  await session.endAfter(() =>
-    database.writeAs(WriteSource.SYNC, eraseAllTables, {
+  await session.endAfter(async () => {
+    await database.writeAs(WriteSource.SYNC, eraseAllTables, {
       confirmedCount,
       defaultCurrency: getDefaultCurrency(deviceLocale),
-    }),
-  );
-  context.onErase();
+    });
+    context.onErase();
+  });
 
   // Everything that is stored outside the database's tables is removed here.
   await sync.resetState();
