@@ -7,7 +7,7 @@ import Touchable from './Touchable';
 export default function RankingRow({
   rank,
   title,
-  detail,
+  caption,
   value,
   valueColor,
   fraction,
@@ -25,11 +25,6 @@ export default function RankingRow({
           <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
-          {Boolean(detail) && (
-            <Text variant="captionMedium" color="textSecondary">
-              {detail}
-            </Text>
-          )}
           <Text
             variant="bodyStrong"
             color={valueColor}
@@ -38,6 +33,11 @@ export default function RankingRow({
             {value}
           </Text>
         </View>
+        {Boolean(caption) && (
+          <Text variant="caption" color="textSecondary" style={styles.caption}>
+            {caption}
+          </Text>
+        )}
         <ProgressBar fraction={fraction} color={barColor} />
       </View>
     </Container>
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
   content: {flex: 1, gap: 6},
   heading: {flexDirection: 'row', alignItems: 'baseline', gap: 6},
   title: {flexShrink: 1},
+  caption: {marginTop: -6},
   value: {flexGrow: 1, flexShrink: 0, fontVariant: ['tabular-nums']},
 });

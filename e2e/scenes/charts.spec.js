@@ -1,0 +1,88 @@
+import {getChoice, openApp, openTab} from '../support/app';
+import {
+  chooseCustomRange,
+  getChart,
+  scrollToHeading,
+  seedEventWithSale,
+  seedExpenseOnDate,
+  seedSaleOnDate,
+} from '../support/reports';
+import {test} from '../support/scene';
+
+const JUNE = ['2025-06-01', '2025-06-30'];
+const YEAR = ['2025-01-01', '2025-12-31'];
+const CATEGORIES = ['booth_fee', 'materials', 'supplies', 'travel', 'other'];
+
+async function openReport(page, [startDate, endDate]) {
+  await openTab(page, 'Reports');
+  await chooseCustomRange(page, startDate, endDate);
+  await getChart(page, 'Revenue and profit').waitFor();
+}
+
+async function captureCharts(page, captureState, name) {
+  await captureState(`charts-${name}`);
+  await scrollToHeading(page, /^Expenses/);
+  await captureState(`charts-${name}-expenses`);
+}
+
+test.beforeEach(({page}) => openApp(page));
+
+test('charts with one point', async ({page, captureState}) => {
+  const date = '2025-06-12';
+  await seedSaleOnDate(page, {date, unitPriceMinor: 1600});
+  await seedExpenseOnDate(page, {date, amountMinor: 450});
+  await openReport(page, JUNE);
+  await captureCharts(page, captureState, 'one-point');
+});
+
+test('charts with all zeros', async ({page, captureState}) => {
+  for (const date of ['2025-06-05', '2025-06-12', '2025-06-19']) {
+    await seedSaleOnDate(page, {date, unitPriceMinor: 800, discountMinor: 800});
+  }
+  await openReport(page, JUNE);
+  await captureState('charts-all-zeros');
+});
+
+test('charts with only losses', async ({page, captureState}) => {
+  await seedExpenseOnDate(page, {date: '2025-06-05', amountMinor: 4500});
+  await seedExpenseOnDate(page, {date: '2025-06-12', amountMinor: 20_000});
+  await seedExpenseOnDate(page, {date: '2025-06-19', amountMinor: 900});
+  await openReport(page, JUNE);
+  await captureCharts(page, captureState, 'only-losses');
+});
+
+test('charts with a year of data', async ({page, captureState}) => {
+  for (let weekIndex = 0; weekIndex < 52; weekIndex += 1) {
+    const season = Math.sin((weekIndex / 52) * Math.PI);
+    await seedEventWithSale(page, {
+      name: 'Riverside Farmers Market',
+      date: new Date(Date.UTC(2025, 0, 4 + weekIndex * 7))
+        .toISOString()
+        .slice(0, 10),
+      boothFeeMinor: 9000 + (weekIndex % 3) * 4000,
+      unitPriceMinor: Math.round(season * 60_000) + (weekIndex % 5) * 3000,
+    });
+  }
+  await openReport(page, YEAR);
+  await captureCharts(page, captureState, 'year');
+  await getChoice(page, 'By event').click();
+  await captureState('charts-year-by-event');
+});
+
+test('charts with amounts near the limit', async ({page, captureState}) => {
+  await seedSaleOnDate(page, {
+    date: '2025-06-20',
+    qty: 999,
+    unitPriceMinor: 100_000_000,
+  });
+  for (const [index, category] of CATEGORIES.entries()) {
+    await seedExpenseOnDate(page, {
+      category,
+      date: `2025-06-1${index}`,
+      amountMinor: 100_000_000_000 - index * 12_345_678_901,
+    });
+  }
+  await openReport(page, JUNE);
+  await getChart(page, 'Revenue and profit').click();
+  await captureCharts(page, captureState, 'limit');
+});

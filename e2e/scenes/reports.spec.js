@@ -1,0 +1,67 @@
+import {
+  failStatements,
+  getButton,
+  getChoice,
+  getText,
+  openApp,
+  openTab,
+} from '../support/app';
+import {chooseCustomRange, getChart, scrollToHeading} from '../support/reports';
+import {expect, test} from '../support/scene';
+
+test('reports by day', async ({demoPage: page, captureState}) => {
+  await openTab(page, 'Reports');
+  await getChart(page, 'Revenue and profit').waitFor();
+  await captureState('reports-by-day');
+  await getChart(page, 'Revenue and profit').click();
+  await captureState('reports-touched-point');
+  await scrollToHeading(page, /^Expenses/);
+  await captureState('reports-expenses');
+  await scrollToHeading(page, 'Day by day');
+  await captureState('reports-day-rows');
+
+  await page
+    .getByRole('button', {name: /\d\d sales, revenue/})
+    .first()
+    .click();
+  await page.getByRole('radio', {name: /^Sales \d+/}).waitFor();
+  await captureState('reports-day-sales');
+  await page.getByRole('radio', {name: /^Expenses \d+/}).click();
+  await captureState('reports-day-expenses');
+});
+
+test('reports by event', async ({demoPage: page, captureState}) => {
+  await openTab(page, 'Reports');
+  await getChoice(page, '12 months').click();
+  await getChoice(page, 'By event').click();
+  await captureState('reports-by-event');
+  await scrollToHeading(page, 'Best events');
+  await getChoice(page, 'Most profitable').click();
+  await captureState('reports-rankings');
+  await scrollToHeading(page, 'Event by event');
+  await captureState('reports-event-rows');
+
+  for (const kind of ['events', 'markets', 'products']) {
+    await getButton(page, `See all: Best ${kind}`).click();
+    await getButton(page, 'Back').waitFor();
+    await captureState(`reports-ranking-${kind}`);
+    await getButton(page, 'Back').click();
+  }
+});
+
+test('reports with nothing to show', async ({page, captureState}) => {
+  await openApp(page);
+  await openTab(page, 'Reports');
+  await expect(getText(page, 'No sales in this range')).toBeVisible();
+  await captureState('reports-empty');
+
+  await chooseCustomRange(page, '2026-06-12', '2026-06-01');
+  await page.getByText('The last day can’t be').waitFor();
+  await captureState('reports-custom-range-invalid');
+  await getButton(page, 'Close').click({position: {x: 10, y: 10}});
+
+  await failStatements(page, /daily_product_sales/);
+  await getChoice(page, '7 days').click();
+  await getButton(page, 'Try again').waitFor();
+  await captureState('reports-error');
+});

@@ -1,0 +1,80 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormatter} from '../../context/FormatterContext';
+import {rankEvents} from '../../domain/report';
+import {ROUTES} from '../../navigation/routes';
+import CardList from '../common/CardList';
+import SectionHeader from '../common/SectionHeader';
+import ReportSections from './ReportSections';
+import TotalsRow from './TotalsRow';
+
+function listDayRows({days}) {
+  return days
+    .map(totals => ({id: totals.day, day: totals.day, totals}))
+    .reverse();
+}
+
+function listEventRows({events, dailyLogTotals: totals}) {
+  const rows = rankEvents(events).map(event => ({...event, event}));
+  const hasDailyLog = totals.saleCount > 0 || totals.expensesMinor > 0;
+  return hasDailyLog ? [...rows, {id: 'dailyLog', totals}] : rows;
+}
+
+function ReportRow({day, event, totals}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatDate, formatShortDate} = useFormatter();
+
+  if (event) {
+    return (
+      <TotalsRow
+        title={event.name}
+        detail={formatShortDate(event.date)}
+        totals={totals}
+        onPress={() =>
+          navigation.navigate(ROUTES.eventDetail, {eventId: event.id})
+        }
+      />
+    );
+  }
+  return (
+    <TotalsRow
+      title={day ? formatDate(day) : t('noEvent')}
+      detail={t('saleCount', {count: totals.saleCount})}
+      totals={totals}
+      onPress={day && (() => navigation.navigate(ROUTES.dayDetail, {day}))}
+    />
+  );
+}
+
+/** A report's sections under `header`, then a virtualized row for each day or event. */
+export default function ReportList({report, isByEvent, header}) {
+  const {t} = useTranslation('reports');
+  const rows = isByEvent ? listEventRows(report) : listDayRows(report);
+
+  return (
+    <CardList
+      items={rows}
+      renderRow={({day, event, totals}) => (
+        <ReportRow day={day} event={event} totals={totals} />
+      )}
+      ListHeaderComponent={
+        <View style={styles.sections}>
+          {header}
+          <ReportSections report={report} isByEvent={isByEvent} />
+          {rows.length > 0 && (
+            <SectionHeader
+              title={t(isByEvent ? 'rows.events' : 'rows.days')}
+              caption={t('rows.caption')}
+            />
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: {gap: 12, paddingBottom: 12},
+});
