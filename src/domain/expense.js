@@ -8,6 +8,9 @@ export const EXPENSE_CATEGORIES = [
   'other',
 ];
 
+/** Selects card fees in a category filter. No expense record has it. */
+export const CARD_FEES_CATEGORY = 'card_fees';
+
 /** Derived from the event's id, so that two offline phones edit the same expense. */
 export function getBoothFeeId(eventId) {
   return createUuidV5('booth_fee', eventId);

@@ -1,17 +1,125 @@
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../context/ConfirmContext';
 import {useServices} from '../context/ServicesContext';
-import {listEventNames, listPlannedEvents} from '../queries/eventLists';
-import {getActiveEvent, startEvent} from '../queries/events';
-import {useDatabaseMutation, useDatabaseQuery} from './useDatabase';
+import {
+  getEventPlan,
+  getEventRestockList,
+  getEventTiming,
+} from '../queries/eventAnalysis';
+import {
+  getEvent,
+  getOpenEvents,
+  listEndedEvents,
+  listEventNames,
+  listLatestMarketEvents,
+  listPlannedEvents,
+} from '../queries/eventLists';
+import {
+  deleteEvent,
+  endEvent,
+  getActiveEvent,
+  saveEvent,
+  startEvent,
+} from '../queries/events';
+import {useCurrentDate} from './useCurrentDate';
+import {
+  useDatabaseMutation,
+  useDatabaseQuery,
+  usePagedDatabaseQuery,
+} from './useDatabase';
 import {useShowError} from './useErrorMessage';
+
+export function useEvent(id) {
+  return useDatabaseQuery(['event', id], connection =>
+    getEvent(connection, id),
+  );
+}
+
+/** The event as it was when its form opened, or null. A later delete does not remove the form. */
+export function useEventSnapshot(id) {
+  return useDatabaseQuery(
+    ['eventSnapshot', id],
+    connection => (id ? getEvent(connection, id) : null),
+    {staleTime: 'static'},
+  );
+}
 
 export function useEventNames() {
   return useDatabaseQuery(['eventNames'], listEventNames);
 }
 
+export function useLatestMarketEvents() {
+  return useDatabaseQuery(['latestMarketEvents'], listLatestMarketEvents);
+}
+
 export function usePlannedEvents() {
   return useDatabaseQuery(['plannedEvents'], listPlannedEvents);
+}
+
+export function useOpenEvents() {
+  return useDatabaseQuery(['openEvents'], getOpenEvents);
+}
+
+export function useEndedEvents() {
+  return usePagedDatabaseQuery(['endedEvents'], listEndedEvents);
+}
+
+export function useEventPlan({id, name}) {
+  const marginRange = getPresetRange('12months', useCurrentDate());
+  return useDatabaseQuery(['eventPlan', id, name, marginRange], connection =>
+    getEventPlan(connection, {id, name}, marginRange),
+  );
+}
+
+export function useEventTiming(id) {
+  return useDatabaseQuery(['eventTiming', id], connection =>
+    getEventTiming(connection, id),
+  );
+}
+
+export function useEventRestockList(id) {
+  return useDatabaseQuery(['eventRestockList', id], connection =>
+    getEventRestockList(connection, id),
+  );
+}
+
+export function useSaveEvent() {
+  return useDatabaseMutation(saveEvent);
+}
+
+export function useEndEvent() {
+  return useDatabaseMutation(endEvent);
+}
+
+export function useDeleteEvent() {
+  return useDatabaseMutation(deleteEvent);
+}
+
+/**
+ * Returns `confirmStart(event)`, which resolves to true if the event may start. It asks only if
+ * another event would end or a cash count would be cleared.
+ */
+export function useConfirmStart() {
+  const {t} = useTranslation('events', {keyPrefix: 'switch'});
+  const {database} = useServices();
+  const confirm = useConfirm();
+
+  return async event => {
+    const activeEvent = await database.read(getActiveEvent);
+    const endsOtherEvent = activeEvent !== null && activeEvent.id !== event.id;
+    const consequences = [
+      endsOtherEvent && t('endsOther', {name: activeEvent.name}),
+      Number.isInteger(event.countedCashMinor) && t('clearsCount'),
+    ].filter(Boolean);
+    return (
+      consequences.length === 0 ||
+      confirm({
+        title: t('title', {name: event.name}),
+        message: consequences.join('\n\n'),
+        confirmLabel: t(endsOtherEvent ? 'confirm' : 'confirmAgain'),
+      })
+    );
+  };
 }
 
 /**
@@ -19,23 +127,13 @@ export function usePlannedEvents() {
  * another event would end, and shows a failure in the snackbar.
  */
 export function useStartEvent() {
-  const {t} = useTranslation('events', {keyPrefix: 'switch'});
-  const {database} = useServices();
-  const confirm = useConfirm();
+  const confirmStart = useConfirmStart();
   const showError = useShowError();
   const mutation = useDatabaseMutation(startEvent);
 
   return async event => {
     try {
-      const activeEvent = await database.read(getActiveEvent);
-      const isConfirmed =
-        !activeEvent ||
-        activeEvent.id === event.id ||
-        (await confirm({
-          title: t('title', {name: event.name}),
-          message: t('message', {name: activeEvent.name}),
-          confirmLabel: t('confirm'),
-        }));
+      const isConfirmed = await confirmStart(event);
       if (isConfirmed) {
         await mutation.mutateAsync(event.id);
       }

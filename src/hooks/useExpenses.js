@@ -1,9 +1,60 @@
-import {listExpenses} from '../queries/expenseLists';
-import {useDatabaseQuery} from './useDatabase';
+import {listExpenseMonths, listExpenses} from '../queries/expenseLists';
+import {
+  deleteExpense,
+  getBoothFee,
+  getExpense,
+  saveExpense,
+} from '../queries/expenses';
+import {useServices} from '../context/ServicesContext';
+import {
+  useDatabaseMutation,
+  useDatabaseQuery,
+  usePagedDatabaseQuery,
+} from './useDatabase';
+
+const MONTHS_PER_PAGE = 12;
 
 /** The expenses dated on a YYYY-MM-DD day. */
 export function useDayExpenses(day) {
   return useDatabaseQuery(['dayExpenses', day], connection =>
-    listExpenses(connection, {day}),
+    listExpenses(connection, {range: {startDate: day, endDate: day}}),
   );
+}
+
+export function useEventExpenses(eventId) {
+  return useDatabaseQuery(['eventExpenses', eventId], connection =>
+    listExpenses(connection, {eventId}),
+  );
+}
+
+/** @param {string|null} category Null for all. */
+export function useExpenseMonths(category) {
+  return usePagedDatabaseQuery(
+    ['expenseMonths', category],
+    (connection, page) => listExpenseMonths(connection, {category, ...page}),
+    MONTHS_PER_PAGE,
+  );
+}
+
+/** The expense as it was when its form opened, or null. A later delete does not remove the form. */
+export function useExpenseSnapshot(id) {
+  return useDatabaseQuery(
+    ['expenseSnapshot', id],
+    connection => (id ? getExpense(connection, id) : null),
+    {staleTime: 'static'},
+  );
+}
+
+/** Returns `findBoothFee(eventId)`, which resolves to the event's booth fee or null. */
+export function useFindBoothFee() {
+  const {database} = useServices();
+  return eventId => database.read(getBoothFee, eventId);
+}
+
+export function useSaveExpense() {
+  return useDatabaseMutation(saveExpense);
+}
+
+export function useDeleteExpense() {
+  return useDatabaseMutation(deleteExpense);
 }

@@ -1,4 +1,6 @@
 import {getBoothFeeId} from '../domain/expense';
+import {listLatestPerMarket} from '../domain/market';
+import {getActiveEvent} from './events';
 import {encodeList, findRecord, JSON_LIST, selectRecords} from './records';
 import {EVENTS} from './tables';
 import {attachEventTotals} from './totals';
@@ -37,6 +39,16 @@ export function listEventNames(connection) {
   );
 }
 
+/** The latest event of each market, with its `boothFeeMinor`. */
+export async function listLatestMarketEvents(connection) {
+  const events = await selectRecords(
+    connection,
+    EVENTS,
+    'WHERE deleted_at IS NULL ORDER BY date DESC, id DESC',
+  );
+  return attachBoothFees(connection, listLatestPerMarket(events));
+}
+
 /** Earliest date first, each with its `boothFeeMinor`. */
 export async function listPlannedEvents(connection) {
   const events = await selectRecords(
@@ -45,6 +57,15 @@ export async function listPlannedEvents(connection) {
     `WHERE status = 'planned' AND deleted_at IS NULL ORDER BY date, created_at, id`,
   );
   return attachBoothFees(connection, events);
+}
+
+/** The events that have not ended: the active one, or null, with its `totals`, and the planned ones. */
+export async function getOpenEvents(connection) {
+  const activeEvent = await getActiveEvent(connection);
+  return {
+    activeEvent: activeEvent && (await getEvent(connection, activeEvent.id)),
+    plannedEvents: await listPlannedEvents(connection),
+  };
 }
 
 /**

@@ -1,7 +1,6 @@
 import {getNextTimestamp} from '../domain/dates';
-import {getBoothFeeId} from '../domain/expense';
 import {RuleError} from '../domain/RuleError';
-import {getExpense, setBoothFee} from './expenses';
+import {getBoothFee, setBoothFee} from './expenses';
 import {
   buildRecord,
   getTimestamp,
@@ -42,24 +41,29 @@ export async function createEvent(connection, {boothFeeMinor = 0, ...fields}) {
 /** Pass only the fields that the user changed. The booth fee follows the event's date. */
 export async function updateEvent(connection, {id, boothFeeMinor, ...changes}) {
   const previous = await requireRecord(connection, EVENTS, id);
-  const event = await updateRecord(connection, EVENTS, previous, changes);
-  const boothFee = await getExpense(connection, getBoothFeeId(id));
+  // A date that synced in while the form was open can be on the wrong side of the other one.
+  const {date, endDate} = {...previous, ...changes};
+  const event = await updateRecord(connection, EVENTS, previous, {
+    ...changes,
+    endDate: endDate !== null && endDate < date ? null : endDate,
+  });
+  const boothFee = await getBoothFee(connection, id);
   await setBoothFee(connection, event, {
     amountMinor: boothFeeMinor ?? boothFee?.amountMinor ?? 0,
   });
 }
 
-/** The other fields are the optional cash count. */
+/** The other fields are the optional cash count. An event that has ended keeps its `endedAt`. */
 export async function endEvent(connection, {id, ...cashCount}) {
   const event = await requireRecord(connection, EVENTS, id);
   await updateRecord(connection, EVENTS, event, {
     ...cashCount,
     status: 'ended',
-    endedAt: getTimestamp(connection),
+    endedAt: event.endedAt ?? getTimestamp(connection),
   });
 }
 
-/** Makes the event active, and ends the one that was. */
+/** Makes the event active, and ends the one that was. New sales would invalidate a cash count, so it is cleared. */
 export async function startEvent(connection, id) {
   const event = await requireRecord(connection, EVENTS, id);
   const activeEvents = await listActiveEvents(connection);
@@ -73,7 +77,24 @@ export async function startEvent(connection, id) {
       activeEvents[0]?.startedAt,
     ),
     endedAt: null,
+    countedCashMinor: null,
   });
+}
+
+/**
+ * Creates an event, or updates the one with `id`, and starts it if `startsNow` is set.
+ *
+ * @returns {Promise<string>} The event id.
+ */
+export async function saveEvent(connection, {id, startsNow, ...fields}) {
+  const eventId = id ?? (await createEvent(connection, fields));
+  if (id) {
+    await updateEvent(connection, {id, ...fields});
+  }
+  if (startsNow) {
+    await startEvent(connection, eventId);
+  }
+  return eventId;
 }
 
 /** Deletes an event that has no sales, together with its expenses. */

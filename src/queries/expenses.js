@@ -22,6 +22,11 @@ export async function getExpense(connection, id) {
   return expense?.deletedAt === null ? expense : null;
 }
 
+/** The event's booth fee, or null. */
+export function getBoothFee(connection, eventId) {
+  return getExpense(connection, getBoothFeeId(eventId));
+}
+
 async function insertExpense(connection, fields) {
   const expense = buildRecord(connection, {...EXPENSE_DEFAULTS, ...fields});
   await storeRecords(connection, EXPENSES, [expense]);
@@ -82,7 +87,12 @@ export async function saveExpense(connection, {id, ...fields}) {
     if (previous && id !== getBoothFeeId(event.id)) {
       await softDeleteRecord(connection, EXPENSES, previous);
     }
-    return setBoothFee(connection, event, changes);
+    const {amountMinor, note, photoId} = expense;
+    return setBoothFee(
+      connection,
+      event,
+      previous ? {amountMinor, note, photoId} : changes,
+    );
   }
   if (previous) {
     await updateRecord(connection, EXPENSES, previous, changes);
