@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../context/ConfirmContext';
 import {useServices} from '../context/ServicesContext';
+import {getPresetRange} from '../domain/dateRange';
 import {
   getEventPlan,
   getEventRestockList,
@@ -65,7 +66,7 @@ export function useEndedEvents() {
 }
 
 export function useEventPlan({id, name}) {
-  const marginRange = getPresetRange('12months', useCurrentDate());
+  const marginRange = getPresetRange('last12Months', useCurrentDate());
   return useDatabaseQuery(['eventPlan', id, name, marginRange], connection =>
     getEventPlan(connection, {id, name}, marginRange),
   );

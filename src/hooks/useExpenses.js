@@ -1,3 +1,4 @@
+import {useServices} from '../context/ServicesContext';
 import {listExpenseMonths, listExpenses} from '../queries/expenseLists';
 import {
   deleteExpense,
@@ -5,7 +6,6 @@ import {
   getExpense,
   saveExpense,
 } from '../queries/expenses';
-import {useServices} from '../context/ServicesContext';
 import {
   useDatabaseMutation,
   useDatabaseQuery,

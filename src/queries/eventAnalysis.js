@@ -4,19 +4,14 @@ import {calculateAverageProfit, filterByMarket} from '../domain/market';
 import {sumBy} from '../domain/money';
 import {listEventNames} from './eventLists';
 import {listProducts} from './products';
+import {listProductSales} from './productSales';
 import {attachEventTotals, getEventTotals, getRangeTotals} from './totals';
 
 const PACK_LIST_EVENT_COUNT = 4;
 
 /** Units sold at an event, by product id. */
 async function getSoldQuantities(connection, eventId) {
-  // daily_product_sales has no event index, so the event's days come from daily_sales.
-  const rows = await connection.query(
-    `SELECT product_id, sum(quantity) AS quantity FROM daily_product_sales
-     WHERE day IN (SELECT day FROM daily_sales WHERE event_id = ?) AND event_id = ?
-     GROUP BY product_id`,
-    [eventId, eventId],
-  );
+  const rows = await listProductSales(connection, {eventId});
   return new Map(rows.map(row => [row.productId, row.quantity]));
 }
 

@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import {useFormatter} from '../../context/FormatterContext';
+import ColumnChart from '../charts/ColumnChart';
+import Card from '../common/Card';
+import Text from '../common/Text';
+
+/** Revenue by hour. `hourlySales` comes from `getEventTiming`, and is not empty. */
+export default function HourlySalesCard({hourlySales}) {
+  const {t} = useTranslation('events');
+  const {formatAmount, formatHour, formatShortHour} = useFormatter();
+  const columns = hourlySales.map(({hour, saleCount, revenueMinor}) => ({
+    key: hour,
+    label: formatShortHour(hour),
+    title: formatHour(hour),
+    value: revenueMinor,
+    valueText: `${t('common:saleCount', {count: saleCount})} · ${formatAmount(revenueMinor)}`,
+  }));
+  const busiest = columns.reduce((highest, column) =>
+    column.value > highest.value ? column : highest,
+  );
+
+  return (
+    <Card>
+      <Text role="heading" variant="bodyStrong">
+        {t('hours.busiest', {hour: busiest.title})}
+      </Text>
+      <ColumnChart
+        columns={columns}
+        summary={t('hours.summary', {
+          hours: columns
+            .map(({title, valueText}) => `${title}: ${valueText}`)
+            .join('; '),
+        })}
+      />
+    </Card>
+  );
+}
