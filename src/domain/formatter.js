@@ -90,6 +90,8 @@ function createDateFormatter(languageTag, uses24HourClock) {
   // The date is arbitrary, and has no daylight-saving gap in any zone.
   const formatClockTime = time =>
     format(parseISO(`2001-01-10T${time}`), timePattern);
+  const formatClockHour = (hour, pattern) =>
+    format(new Date(2001, 0, 10, hour), pattern);
 
   return {
     uses24HourClock,
@@ -105,6 +107,12 @@ function createDateFormatter(languageTag, uses24HourClock) {
     formatTime: timestamp => format(new Date(timestamp), timePattern),
     /** HH:mm as "10:42 AM". */
     formatClockTime,
+    /** An hour from 0 to 23 as "1 PM" or "13:00". */
+    formatHour: hour =>
+      formatClockHour(hour, uses24HourClock ? 'HH:mm' : 'h a'),
+    /** An hour from 0 to 23 as "1p" or "13". */
+    formatShortHour: hour =>
+      formatClockHour(hour, uses24HourClock ? 'H' : 'haaaaa'),
     /** A sale's time on the clock where it was made. */
     formatSaleTime: sale => formatClockTime(getSaleLocalTime(sale).time),
   };

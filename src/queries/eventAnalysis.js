@@ -65,6 +65,7 @@ export async function getEventTiming(connection, eventId) {
     [eventId],
   );
   return {
+    dayCount: days.length,
     sellingDurationMs: sumBy(
       days,
       day => Date.parse(day.lastSoldAt) - Date.parse(day.firstSoldAt),

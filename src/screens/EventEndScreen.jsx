@@ -27,7 +27,9 @@ export default function EventEndScreen({navigation, route}) {
 
   function handleSaved() {
     showSnackbar({
-      message: t(isRecount ? 'cash.saved' : 'end.done', {name: query.data.name}),
+      message: t(isRecount ? 'cash.saved' : 'end.done', {
+        name: query.data.name,
+      }),
     });
     navigation.goBack();
   }

@@ -30,7 +30,11 @@ export default function ActiveEventCard({event}) {
         style={styles.heading}
         onPress={() => navigation.navigate(ROUTES.eventDetail, params)}>
         <View style={styles.row}>
-          <Badge tone="inverse" icon="circle-medium" label={t('status.active')} />
+          <Badge
+            tone="inverse"
+            icon="circle-medium"
+            label={t('status.active')}
+          />
           <Text variant="captionStrong" color="onHeader">
             {t('list.since', {
               time: isStartedToday

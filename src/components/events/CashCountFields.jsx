@@ -17,7 +17,8 @@ function EditableAmountRow({amountMinor, label, ...fieldProps}) {
   const {t} = useTranslation('events');
   const {formatAmount} = useFormatter();
   const [isEditing, setIsEditing] = useState(false);
-  const value = amountMinor === null ? t('cash.add') : formatAmount(amountMinor);
+  const value =
+    amountMinor === null ? t('cash.add') : formatAmount(amountMinor);
 
   return isEditing ? (
     <View style={styles.input}>

@@ -36,7 +36,12 @@ export default function CashCountSection({event}) {
               <CashDifferenceBadge differenceMinor={differenceMinor} />
             )
           }
-          onPress={() => navigation.push(ROUTES.eventEnd, {eventId: event.id})}
+          onPress={() =>
+            navigation.push(ROUTES.eventEnd, {
+              eventId: event.id,
+              isRecount: true,
+            })
+          }
         />
       </RowCard>
     </>

@@ -27,8 +27,14 @@ function PlanHeader({event, plan}) {
       <EventSummaryCard event={event}>
         <FigureRow
           figures={[
-            {label: t('costs'), value: formatAmount(event.totals.expensesMinor)},
-            {label: t('salesNeeded'), value: formatAmount(plan.salesNeededMinor)},
+            {
+              label: t('costs'),
+              value: formatAmount(event.totals.expensesMinor),
+            },
+            {
+              label: t('salesNeeded'),
+              value: formatAmount(plan.salesNeededMinor),
+            },
             {
               label: t('usualProfit'),
               value: formatAmount(plan.averageProfitMinor),

@@ -104,8 +104,14 @@ export default function EventResults({event, expenses}) {
 
   const tabOptions = [
     {value: 'overview', label: t('overview')},
-    {value: 'sales', label: t('sales', {total: formatInteger(totals.saleCount)})},
-    {value: 'expenses', label: t('expenses', {total: formatInteger(expenseItems.length)})},
+    {
+      value: 'sales',
+      label: t('sales', {total: formatInteger(totals.saleCount)}),
+    },
+    {
+      value: 'expenses',
+      label: t('expenses', {total: formatInteger(expenseItems.length)}),
+    },
   ];
 
   return (

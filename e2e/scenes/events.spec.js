@@ -1,0 +1,126 @@
+import {
+  failStatements,
+  getButton,
+  getChoice,
+  getField,
+  getText,
+  openApp,
+  openTab,
+  runQuery,
+} from '../support/app';
+import {openEvent, openEventOption} from '../support/events';
+import {expect, test} from '../support/scene';
+
+test('events list and the active event', async ({
+  demoPage: page,
+  captureState,
+}) => {
+  await openTab(page, 'Events');
+  await expect(getButton(page, 'End event')).toBeVisible();
+  await captureState('events-list');
+
+  await page.getByRole('button', {name: /^Start Riverside/}).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureState('events-switch');
+  await getButton(page, 'Cancel').click();
+
+  await openEvent(page, /Active/);
+  await captureState('event-active');
+
+  await getButton(page, 'End event').click();
+  await getField(page, 'Cash counted (optional)').fill('112');
+  await captureState('event-end');
+
+  await page.getByRole('button', {name: /^Cash paid out/}).click();
+  await getField(page, 'Cash paid out').fill('abc');
+  await getButton(page, 'End event').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureState('event-end-invalid');
+});
+
+test('ended event', async ({demoPage: page, captureState}) => {
+  await openEvent(page, /Old Town/);
+  await expect(getText(page, 'Best products')).toBeVisible();
+  await captureState('event-ended');
+
+  await page.getByRole('button', {name: /counted/}).scrollIntoViewIfNeeded();
+  await captureState('event-ended-cash-count');
+
+  await page.getByRole('radio', {name: /^Sales/}).click();
+  await captureState('event-sales');
+
+  await page.getByRole('radio', {name: /^Expenses/}).click();
+  await captureState('event-expenses');
+
+  await getButton(page, 'More options').click();
+  await captureState('event-menu');
+
+  await getButton(page, 'Delete event').click();
+  await captureState('event-delete-refused');
+  await getButton(page, 'OK').click();
+
+  await getButton(page, 'Repeat event').click();
+  await expect(getField(page, 'Name')).toBeVisible();
+  await captureState('event-repeat');
+});
+
+test('planned event', async ({demoPage: page, captureState}) => {
+  await openEvent(page, /Riverside.*Booth fee/);
+  await expect(getText(page, 'What to bring')).toBeVisible();
+  await captureState('event-planned');
+
+  await openEventOption(page, 'Delete event');
+  await captureState('event-delete');
+  await getButton(page, 'Delete').click();
+
+  await getButton(page, 'New event').click();
+  await expect(getField(page, 'Name')).toBeVisible();
+  await captureState('event-new');
+});
+
+test('first event', async ({page, captureState}) => {
+  await openApp(page);
+  await openTab(page, 'Events');
+  await expect(getText(page, 'Add your first market')).toBeVisible();
+  await captureState('events-empty');
+
+  await getButton(page, 'New event').click();
+  await getField(page, 'Booth fee').fill('-1');
+  await getButton(page, 'Save event').click();
+  await expect(getText(page, 'Give the event a name')).toBeVisible();
+  await captureState('event-invalid');
+
+  await getField(page, 'Name').fill('Harvest Fair');
+  await getField(page, 'Booth fee').fill('');
+  await getButton(page, 'Save event').click();
+  await expect(getText(page, 'Nothing to go on yet')).toBeVisible();
+  await captureState('event-planned-empty');
+
+  const [{id}] = await runQuery(page, 'listPlannedEvents');
+  await runQuery(page, 'startEvent', id);
+  await expect(getText(page, 'No sales yet')).toBeVisible();
+  await captureState('event-no-sales');
+
+  await getChoice(page, 'Expenses 0').click();
+  await captureState('event-no-expenses');
+
+  await runQuery(page, 'deleteEvent', id);
+  await expect(getText(page, 'This event was deleted')).toBeVisible();
+  await captureState('event-deleted');
+});
+
+test('event failures', async ({page, captureState}) => {
+  await openApp(page);
+  await openTab(page, 'Events');
+  await getButton(page, 'New event').click();
+  await getField(page, 'Name').fill('Harvest Fair');
+  await failStatements(page, /INTO events|status = 'ended'/);
+  await getButton(page, 'Save event').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureState('event-save-failed');
+
+  await openApp(page);
+  await openTab(page, 'Events');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureState('events-error');
+});
