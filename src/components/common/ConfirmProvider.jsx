@@ -4,6 +4,18 @@ import {Keyboard} from 'react-native';
 import {ConfirmContext} from '../../context/ConfirmContext';
 import Dialog from './Dialog';
 
+function getChoices({choices, confirmLabel, isDestructive}, t) {
+  return (
+    choices ?? [
+      {
+        label: confirmLabel ?? t('ok'),
+        variant: isDestructive ? 'danger' : 'primary',
+        value: true,
+      },
+    ]
+  );
+}
+
 /** Shows the dialogs that `useConfirm` requests, one at a time. */
 export default function ConfirmProvider({children}) {
   const {t} = useTranslation();
@@ -17,9 +29,9 @@ export default function ConfirmProvider({children}) {
     );
   }, []);
 
-  function resolveRequest(isConfirmed) {
+  function resolveRequest(answer) {
     setRequests(pending => pending.filter(other => other !== request));
-    request.resolve(isConfirmed);
+    request.resolve(answer);
   }
 
   return (
@@ -31,11 +43,10 @@ export default function ConfirmProvider({children}) {
           message={request.message}
           onDismiss={() => resolveRequest(false)}
           actions={[
-            {
-              label: request.confirmLabel ?? t('ok'),
-              variant: request.isDestructive ? 'danger' : 'primary',
-              onPress: () => resolveRequest(true),
-            },
+            ...getChoices(request, t).map(({value, ...action}) => ({
+              ...action,
+              onPress: () => resolveRequest(value),
+            })),
             request.cancelLabel !== null && {
               label: request.cancelLabel ?? t('cancel'),
               variant: 'text',

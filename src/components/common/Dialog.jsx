@@ -1,5 +1,6 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Dialog as PaperDialog, Portal} from 'react-native-paper';
+import {useRegisterModal} from '../../hooks/useModals';
 import {RADII} from '../../theme/tokens';
 import Button from './Button';
 import Text from './Text';
@@ -9,6 +10,7 @@ import Text from './Text';
  * falsy entries are skipped. For a yes-or-no question, use `useConfirm`.
  */
 export default function Dialog({title, message, actions, onDismiss, children}) {
+  useRegisterModal();
   return (
     <Portal>
       <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>

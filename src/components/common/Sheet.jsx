@@ -12,6 +12,7 @@ import {
 } from 'react-native';
 import {Portal, useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useRegisterModal} from '../../hooks/useModals';
 import {
   ANIMATION_DURATION_MS,
   MAX_CONTENT_WIDTH,
@@ -75,6 +76,7 @@ export default function Sheet({
   const {width} = useWindowDimensions();
 
   useAndroidBack(onClose);
+  useRegisterModal();
   // The keyboard of the screen below would cover a sheet that has no input.
   useEffect(() => Keyboard.dismiss(), []);
 
