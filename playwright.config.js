@@ -1,19 +1,23 @@
 const {defineConfig} = require('@playwright/test');
 const {findChromium} = require('./e2e/support/findChromium');
-
-const previewPort = Number(process.env.E2E_PORT ?? 5190);
-const baseURL = `http://127.0.0.1:${previewPort}`;
+const {
+  API_URL,
+  MAILBOX_URL,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+} = require('./e2e/support/ports');
 
 module.exports = defineConfig({
   testDir: 'e2e',
   outputDir: 'build/test-results',
+  globalSetup: require.resolve('./e2e/support/globalSetup'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
   expect: {timeout: 20_000},
   use: {
-    baseURL,
+    baseURL: PREVIEW_URL,
     actionTimeout: 20_000,
     locale: 'en-US',
     timezoneId: 'America/Los_Angeles',
@@ -24,8 +28,13 @@ module.exports = defineConfig({
   webServer: {
     // A development build keeps React's warnings, on which the tests fail.
     command: 'vite build --mode development --logLevel warn && vite preview',
-    env: {NODE_ENV: 'development', PREVIEW_PORT: String(previewPort)},
-    url: baseURL,
+    env: {
+      NODE_ENV: 'development',
+      PREVIEW_PORT: String(PREVIEW_PORT),
+      VITE_API_BASE_URL: API_URL,
+      VITE_MAILBOX_URL: MAILBOX_URL,
+    },
+    url: PREVIEW_URL,
     reuseExistingServer: !process.env.CI,
     timeout: 300_000,
   },

@@ -6,6 +6,7 @@ import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider, Portal} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import AdoptedCurrencyDialog from './components/account/AdoptedCurrencyDialog';
 import CrashFallback from './components/app/CrashFallback';
 import DatabaseProvider from './components/app/DatabaseProvider';
 import SessionProvider from './components/app/SessionProvider';
@@ -29,6 +30,7 @@ function Navigation({theme}) {
             {/* Sheets render here, inside the providers above. Confirmations render over them. */}
             <Portal.Host>
               <RootStack />
+              <AdoptedCurrencyDialog />
             </Portal.Host>
           </ConfirmProvider>
         </CartProvider>

@@ -1,4 +1,5 @@
 import {getDefaultCurrency} from '../../src/domain/currencies';
+import {markWelcomePassed} from '../../src/queries/account';
 import {
   getUserSettings,
   initializeUserSettings,
@@ -15,6 +16,7 @@ export function loadDemoData({database, deviceLocale}, variant) {
     }
     const currency = getDefaultCurrency(deviceLocale);
     await initializeUserSettings(connection, currency);
+    await markWelcomePassed(connection);
     await writeDemoSeason(
       connection,
       variant === 'limits'

@@ -8,4 +8,7 @@ const queries = Object.assign({}, ...Object.values(queryModules));
 export function exposeQueries(database) {
   globalThis.runQuery = (name, ...args) =>
     database.write(queries[name], ...args);
+  // A write starts a sync, and a read does not.
+  globalThis.readQuery = (name, ...args) =>
+    database.read(queries[name], ...args);
 }

@@ -69,6 +69,27 @@ h1 {
 .sidebar a {
   color: #8f4b00;
 }
+.email {
+  padding: 4px 20px;
+  border-radius: 16px;
+  background: #ffffff;
+  font-size: 14px;
+  overflow-wrap: anywhere;
+}
+.email h2,
+.email .code {
+  font: 16px 'PlusJakartaSans-ExtraBold';
+}
+.email .code {
+  margin: 0;
+  font-size: 36px;
+  letter-spacing: 4px;
+  user-select: all;
+}
+.email .body {
+  white-space: pre-line;
+  color: #5e6076;
+}
 .message {
   margin: auto;
   padding: 32px;

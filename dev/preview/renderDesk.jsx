@@ -1,3 +1,7 @@
+import LatestEmail from './LatestEmail';
+
+const MAILBOX_URL = import.meta.env.VITE_MAILBOX_URL;
+
 /** Shows the app in a phone-sized frame, which gives it a phone's window dimensions. */
 export function renderDesk(root) {
   root.render(
@@ -10,6 +14,7 @@ export function renderDesk(root) {
           <a href="/">your own records</a> or{' '}
           <a href="/?demo">a season of sample data</a>.
         </p>
+        {MAILBOX_URL && <LatestEmail mailboxUrl={MAILBOX_URL} />}
       </aside>
     </main>,
   );

@@ -26,10 +26,16 @@ export function openTab(page, name) {
   return page.getByRole('tab', {name}).click();
 }
 
-/** Opens a fresh install without an account. */
+/** Opens the app on Today. A fresh install continues without an account. */
 export async function openApp(page) {
   await page.goto('/');
-  await page.getByRole('tab', {name: 'Today'}).waitFor();
+  const skipButton = getButton(page, 'Use without account');
+  const todayTab = page.getByRole('tab', {name: 'Today'});
+  await skipButton.or(todayTab).waitFor();
+  if (await skipButton.isVisible()) {
+    await skipButton.click();
+  }
+  await todayTab.waitFor();
 }
 
 export async function openDemo(page, variant = '') {

@@ -24,6 +24,14 @@ export const test = baseTest.extend({
     },
     {auto: true},
   ],
+
+  /** A blank page with its own storage and network state: another phone. */
+  secondPage: async ({browser, consoleErrors}, use) => {
+    const context = await browser.newContext();
+    collectErrors(context, consoleErrors);
+    await use(await context.newPage());
+    await context.close();
+  },
 });
 
 export {expect};

@@ -1,4 +1,5 @@
 import {WriteSource} from '../../database/createDatabase';
+import {normalizeEmail} from '../../domain/signIn';
 import {
   assignOwner,
   countUnsyncedChanges,
@@ -8,10 +9,6 @@ import {
 } from '../../queries/account';
 import {eraseDevice} from './eraseDevice';
 import {Outcome} from './Outcome';
-
-function normalizeEmail(email) {
-  return email.trim().toLowerCase();
-}
 
 /** @param {import('./createAccountService').AccountContext} context */
 export function createSignInActions(context) {

@@ -1,0 +1,39 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {FONTS} from '../../theme/tokens';
+import StallIllustration from '../common/StallIllustration';
+import Text from '../common/Text';
+
+const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
+
+/** The illustration is left out where it would push the form's buttons off the screen. */
+export default function SignInHero({title, message}) {
+  const {height} = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isSpacious =
+    height >= MIN_HEIGHT_FOR_ILLUSTRATION && !isKeyboardVisible;
+  return (
+    <View style={[styles.hero, isSpacious && styles.spacious]}>
+      {isSpacious && <StallIllustration />}
+      <View style={styles.text}>
+        <Text role="heading" variant="display" align="center">
+          {title}
+        </Text>
+        <Text
+          variant="title"
+          color="textSecondary"
+          align="center"
+          style={styles.message}>
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {alignItems: 'center', gap: 20},
+  spacious: {paddingVertical: 16},
+  text: {gap: 6},
+  message: {fontFamily: FONTS.medium},
+});

@@ -1,0 +1,89 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormatter} from '../../context/FormatterContext';
+import {useSession} from '../../context/SessionContext';
+import {useSyncState} from '../../hooks/useSessionState';
+import {useSyncIndicator} from '../../hooks/useSyncIndicator';
+import {AccountStatus} from '../../services/account/AccountStatus';
+import {SyncStatus} from '../../services/sync/SyncStatus';
+import Button from '../common/Button';
+import Icon from '../common/Icon';
+import Notice from '../common/Notice';
+import ProgressBar from '../common/ProgressBar';
+import Text from '../common/Text';
+
+const IDLE_DETAIL_KEYS = {
+  [SyncStatus.SYNCED]: 'upToDate',
+  [SyncStatus.SYNCING]: 'checking',
+};
+
+function getDetail({status, progress, pendingCount}, t, {formatInteger}) {
+  if (progress) {
+    return t(`progress.${progress.direction}`, {
+      completed: formatInteger(progress.completedCount),
+      total: formatInteger(progress.totalCount ?? 0),
+    });
+  }
+  return pendingCount > 0
+    ? t('pending', {
+        count: pendingCount,
+        countText: formatInteger(pendingCount),
+      })
+    : t(IDLE_DETAIL_KEYS[status] ?? 'noPending');
+}
+
+export default function SyncStatusRow({onSignIn}) {
+  const {t} = useTranslation('settings');
+  const formatter = useFormatter();
+  const {sync} = useSession();
+  const syncState = useSyncState();
+  const {kind, label, icon, color} = useSyncIndicator();
+  const {progress, error} = syncState;
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <Icon name={icon} color={color} />
+        <View style={styles.text}>
+          <Text role="heading" variant="bodyStrong">
+            {label}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {getDetail(syncState, t, formatter)}
+          </Text>
+        </View>
+        {kind === AccountStatus.EXPIRED ? (
+          <Button label={t('signIn')} isCompact onPress={onSignIn} />
+        ) : (
+          <Button
+            label={t('syncNow')}
+            variant="tonal"
+            isCompact
+            disabled={kind === SyncStatus.SYNCING}
+            onPress={() => sync.syncNow()}
+          />
+        )}
+      </View>
+      {progress?.totalCount > 0 && (
+        <ProgressBar fraction={progress.completedCount / progress.totalCount} />
+      )}
+      {kind === SyncStatus.UPDATE_REQUIRED && (
+        <Notice message={t('updateRequired')} />
+      )}
+      {kind === SyncStatus.CURRENCY_MISMATCH && (
+        <Notice
+          message={t('currencyMismatch', {
+            phoneCurrency: error.phoneCurrency,
+            accountCurrency: error.accountCurrency,
+          })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {paddingHorizontal: 16, paddingVertical: 14, gap: 12},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  text: {flex: 1},
+});

@@ -1,0 +1,109 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useConfirm} from '../context/ConfirmContext';
+import {useSession} from '../context/SessionContext';
+import {useSnackbar} from '../context/SnackbarContext';
+import {Outcome} from '../services/account/Outcome';
+import {useShowError} from './useErrorMessage';
+import {useOutcomeMessage} from './useOutcomeMessage';
+
+/**
+ * Sign-out, account deletion and erase, each with its questions. `pendingAction` is the name of
+ * the one that is running, or null.
+ */
+export function useAccountActions() {
+  const {t} = useTranslation('account');
+  const {account} = useSession();
+  const confirm = useConfirm();
+  const {showSnackbar} = useSnackbar();
+  const showError = useShowError();
+  const getOutcomeMessage = useOutcomeMessage();
+  const [pendingAction, setPendingAction] = useState(null);
+
+  /** Resolves to null after a storage failure, which it shows. */
+  async function runAction(name, ...args) {
+    setPendingAction(name);
+    try {
+      return await account[name](...args);
+    } catch (error) {
+      showError(error);
+      return null;
+    } finally {
+      setPendingAction(null);
+    }
+  }
+
+  function confirmStep(key, options) {
+    return confirm({
+      title: t(`${key}.title`),
+      message: t(`${key}.message`),
+      confirmLabel: t(`${key}.confirm`),
+      isDestructive: true,
+      ...options,
+    });
+  }
+
+  function confirmLoss(count) {
+    return confirm({
+      title: t('unsynced.title', {count}),
+      message: t('unsynced.signOutMessage', {count}),
+      confirmLabel: t('unsynced.signOut'),
+      cancelLabel: t('unsynced.cancel', {count}),
+      isDestructive: true,
+    });
+  }
+
+  async function signOut() {
+    if (!(await confirmStep('signOut', {isDestructive: false}))) {
+      return;
+    }
+    let result = await runAction('signOut');
+    while (
+      result?.outcome === Outcome.UNSYNCED_CHANGES &&
+      (await confirmLoss(result.unsyncedCount))
+    ) {
+      result = await runAction('signOut', result.unsyncedCount);
+    }
+  }
+
+  function chooseDeletionOptions() {
+    return confirm({
+      title: t('deleteChoice.title'),
+      message: t('deleteChoice.message'),
+      choices: [
+        {label: t('deleteChoice.keep'), value: {keepRecords: true}},
+        {
+          label: t('deleteChoice.erase'),
+          value: {keepRecords: false},
+          variant: 'danger',
+        },
+      ],
+    });
+  }
+
+  async function deleteAccount() {
+    const options =
+      (await confirmStep('deleteAccount')) && (await chooseDeletionOptions());
+    const result = options && (await runAction('deleteAccount', options));
+    if (!result) {
+      return;
+    }
+    if (result.outcome !== Outcome.DONE) {
+      await confirm({
+        title: t('deleteFailed'),
+        message: getOutcomeMessage(result),
+        cancelLabel: null,
+      });
+    } else if (options.keepRecords) {
+      showSnackbar({message: t('deleted')});
+    }
+  }
+
+  async function eraseData() {
+    if (await confirmStep('erase')) {
+      await runAction('eraseData');
+    }
+  }
+
+  return {pendingAction, signOut, deleteAccount, eraseData};
+}
