@@ -8,6 +8,8 @@ const NUMBER_WITH_AFFIXES =
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([\s.,'’])(?:\d{2,3}\1)*\d{3}$/;
 // Keeps every result a safe integer.
 const MAX_DIGIT_COUNT = 15;
+/** Longer text is refused before the patterns run, whose time is quadratic in its length. */
+export const MAX_NUMBER_LENGTH = 64;
 
 /** Arabic and Persian keypads type their own digits and decimal separator. */
 function convertToAsciiDigits(text) {
@@ -56,7 +58,9 @@ export function parseDecimal(text, options) {
   if (trimmedText === '') {
     return {error: 'empty'};
   }
-  const match = NUMBER_WITH_AFFIXES.exec(trimmedText);
+  const match =
+    trimmedText.length <= MAX_NUMBER_LENGTH &&
+    NUMBER_WITH_AFFIXES.exec(trimmedText);
   if (!match || !/\d/.test(match[2])) {
     return {error: 'invalid'};
   }
