@@ -7,6 +7,8 @@ import {createDatabase} from './src/database/createDatabase';
 import {apiBaseUrl} from './src/platform/apiBaseUrl';
 import {datePicker} from './src/platform/datePicker';
 import {deviceLocale} from './src/platform/deviceLocale';
+import {exportFiles} from './src/platform/exportFiles';
+import {filePicker} from './src/platform/filePicker';
 import {haptics} from './src/platform/haptics';
 import {keepAwake} from './src/platform/keepAwake';
 import {networkMonitor} from './src/platform/networkMonitor';
@@ -19,6 +21,8 @@ const services = {
   database: createDatabase(openSqliteDriver),
   datePicker,
   deviceLocale,
+  exportFiles,
+  filePicker,
   haptics,
   keepAwake,
   networkMonitor,

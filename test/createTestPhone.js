@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {AxiosError} from 'axios';
 import {createCloudServices} from '../src/services/createCloudServices';
+import {createFakeExportFiles} from './createFakeExportFiles';
 import {createTestClock, createTestDatabase} from './factories';
 import {
   createFakeNetworkMonitor,
@@ -48,6 +49,7 @@ export async function createTestPhone(
     },
     database: await createTestDatabase({currency, clock, driver, createId}),
     deviceLocale: {currencyCode: currency},
+    exportFiles: createFakeExportFiles(),
     networkMonitor: createFakeNetworkMonitor(),
     sessionStore: createFakeSessionStore(),
     settingsStore: createFakeSettingsStore(),

@@ -1,6 +1,8 @@
 import {createDatabase} from '../../src/database/createDatabase';
 import {browserDatePicker} from './browserDatePicker';
+import {browserFilePicker} from './browserFilePicker';
 import {createBrowserDriver} from './createBrowserDriver';
+import {createBrowserExportFiles} from './createBrowserExportFiles';
 
 const REGION_CURRENCIES = {
   AU: 'AUD',
@@ -67,6 +69,8 @@ export function createBrowserServices(storageName) {
     database: createDatabase(async () => createBrowserDriver(storageName)),
     datePicker: browserDatePicker,
     deviceLocale: getDeviceLocale(),
+    exportFiles: createBrowserExportFiles(),
+    filePicker: browserFilePicker,
     haptics: {
       playTick: () => recordCall('haptic', 'tick'),
       playSuccess: () => recordCall('haptic', 'success'),

@@ -1,6 +1,7 @@
 import {
   differenceInCalendarDays,
   differenceInCalendarMonths,
+  endOfMonth,
   startOfMonth,
   subMonths,
   subYears,
@@ -21,6 +22,18 @@ const RANGE_PRESETS = {
     ),
     endDate: today,
   }),
+  thisYear: today => ({
+    startDate: `${today.slice(0, 4)}-01-01`,
+    endDate: today,
+  }),
+  lastYear: today => {
+    const year = Number(today.slice(0, 4)) - 1;
+    return {startDate: `${year}-01-01`, endDate: `${year}-12-31`};
+  },
+  lastMonth: today => {
+    const endDate = addCalendarDays(`${today.slice(0, 7)}-01`, -1);
+    return {startDate: `${endDate.slice(0, 7)}-01`, endDate};
+  },
 };
 
 /**
@@ -40,6 +53,21 @@ export function countRangeDays({startDate, endDate}) {
       parseCalendarDate(startDate),
     ) + 1
   );
+}
+
+/** The part of a range in each calendar month, oldest first. */
+export function splitIntoMonths(range) {
+  const monthRanges = [];
+  let {startDate} = range;
+  while (startDate <= range.endDate) {
+    const monthEnd = formatCalendarDate(
+      endOfMonth(parseCalendarDate(startDate)),
+    );
+    const endDate = monthEnd < range.endDate ? monthEnd : range.endDate;
+    monthRanges.push({startDate, endDate});
+    startDate = addCalendarDays(endDate, 1);
+  }
+  return monthRanges;
 }
 
 /** Whether a range starts on the first of a month and ends in its twelfth month. */

@@ -18,7 +18,10 @@ async function pickFile() {
       readText: () => FileSystem.readFile(uri),
     };
   } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    if (
+      isErrorWithCode(error) &&
+      error.code === errorCodes.OPERATION_CANCELED
+    ) {
       return null;
     }
     throw error;

@@ -7,7 +7,7 @@ import {attachEventTotals, getDailyLogTotals} from './totals';
 /**
  * One page of a range's sales, oldest first, each with its `lines`, `eventName`, `date` and `time`.
  *
- * @param {import('./totals').DateRange} range
+ * @param {import('../domain/dateRange').DateRange} range
  * @param {{after?: object, limit: number}} page `after` is the last sale of the previous page.
  */
 export async function listSalesForExport(connection, range, {after, limit}) {

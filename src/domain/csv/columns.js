@@ -33,6 +33,7 @@ const HEADER_ALIASES = {
 const MAX_HEADER_LENGTH = 120;
 const IGNORED_HEADER_PARTS = /\(.*\)|\[.*\]|[\s!-"$-)+-/:-@[-`{-~€£¥]/g;
 
+export const REQUIRED_FIELDS = ['name', 'price'];
 /** The fields whose column the user can choose. */
 export const SELECTABLE_FIELDS = [
   'name',
@@ -77,7 +78,7 @@ export function detectColumns(headers) {
 }
 
 export function hasRequiredColumns(columns) {
-  return columns.name.length > 0 && columns.price.length > 0;
+  return REQUIRED_FIELDS.every(field => columns[field].length > 0);
 }
 
 /**

@@ -99,7 +99,11 @@ export const EXPORT_COLUMNS = {
     ['Price', 'amount', product => product.priceMinor],
     ['Unit cost', 'amount', product => product.unitCostMinor],
     CURRENCY_COLUMN,
-    ['Stock', 'integer', product => (product.trackStock ? product.stock : null)],
+    [
+      'Stock',
+      'integer',
+      product => (product.trackStock ? product.stock : null),
+    ],
     ['Low stock at', 'integer', product => product.lowStockAt],
     ['Active', 'flag', product => product.active],
     ['Archived in Awning', 'flag', product => product.archived],

@@ -1,3 +1,6 @@
+// Rows that are skipped for these reasons need no fix.
+const NON_PRODUCT_REASONS = ['totals', 'detail'];
+
 function getNameKey(product) {
   return product.name.normalize('NFC').toLowerCase();
 }
@@ -35,7 +38,10 @@ export function findNewCandidates(candidates, products) {
   return removePairs(unpaired, getNameKey).candidates;
 }
 
-/** Moves the candidates that exist already to the skipped rows, after the rows that need a fix. */
+/**
+ * Moves the candidates that exist already to the skipped rows. The first `problemCount` skipped
+ * rows of the result are those that the user could fix.
+ */
 export function skipExisting(mapping, products) {
   const candidates = findNewCandidates(mapping.candidates, products);
   const newCandidates = new Set(candidates);
@@ -46,9 +52,13 @@ export function skipExisting(mapping, products) {
       name: product.name,
       reason: 'exists',
     }));
+  const isProblem = row => !NON_PRODUCT_REASONS.includes(row.reason);
+  const problemRows = mapping.skippedRows.filter(isProblem);
+  const otherRows = mapping.skippedRows.filter(row => !isProblem(row));
   return {
     ...mapping,
+    problemCount: problemRows.length,
     candidates,
-    skippedRows: [...mapping.skippedRows, ...existingRows],
+    skippedRows: [...problemRows, ...otherRows, ...existingRows],
   };
 }

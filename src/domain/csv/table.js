@@ -125,7 +125,7 @@ function parseRows(text, delimiter, onProgress) {
 export async function parseTable(fileText, onProgress = () => {}) {
   const text = fileText
     .replace(/^\ufeff+/, '')
-    .replace(/\r+\n?/g, '\n')
+    .replace(/\r\r\n|\r\n?/g, '\n')
     .replace(SEPARATOR_HINT, '');
   checkText(text);
   const delimiter = detectDelimiter(text);

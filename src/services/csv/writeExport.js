@@ -1,6 +1,9 @@
-import {EXPORT_COLUMNS, getExportFileName} from '../../domain/csv/exportColumns';
+import {
+  EXPORT_COLUMNS,
+  getExportFileName,
+} from '../../domain/csv/exportColumns';
 import {createCsvFormatter} from '../../domain/csv/formatCsv';
-import {splitIntoMonths} from '../../domain/csv/exportRanges';
+import {splitIntoMonths} from '../../domain/dateRange';
 import {formatCalendarDate} from '../../domain/dates';
 import {RuleError} from '../../domain/RuleError';
 import {
@@ -96,7 +99,8 @@ async function writeFiles({database, exportFiles}, request, saleCount) {
 
 /** Writes the files again if the totals changed meanwhile, so that they agree with each other. */
 async function writeConsistentFiles(services, request) {
-  const readTotals = () => services.database.read(getRangeTotals, request.range);
+  const readTotals = () =>
+    services.database.read(getRangeTotals, request.range);
   for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt += 1) {
     const totals = await readTotals();
     const fileNames = await writeFiles(services, request, totals.saleCount);
@@ -115,7 +119,7 @@ async function writeConsistentFiles(services, request) {
  * leaves no file.
  *
  * @param {{database: object, exportFiles: ExportFiles}} services
- * @param {{range: import('../../queries/totals').DateRange, kinds: string[],
+ * @param {{range: import('../../domain/dateRange').DateRange, kinds: string[],
  *   decimalSeparator: '.'|',', onProgress?: (fraction: number) => void, signal?: AbortSignal}} request
  * @returns {Promise<string[]>} The file names.
  */
