@@ -11,13 +11,14 @@ const MAX_DIGIT_COUNT = 15;
 /** Longer text is refused before the patterns run, whose time is quadratic in its length. */
 export const MAX_NUMBER_LENGTH = 64;
 
-/** Arabic and Persian keypads type their own digits and decimal separator. */
-function convertToAsciiDigits(text) {
+/** Arabic, Persian and East Asian keyboards type their own digits and separators. */
+export function convertToAsciiDigits(text) {
   return text
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit =>
+    .replace(/[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g, digit =>
       String(digit.charCodeAt(0) % 16),
     )
-    .replace('\u066b', '.');
+    .replace(/[\u066b\uff0e]/g, '.')
+    .replace(/\uff0c/g, ',');
 }
 
 function isCurrencyAffix(affix) {

@@ -32,18 +32,27 @@ const TOTALS_LABEL =
   /^((grand |sub-? ?)?totals?|sum|summe|gesamt)\s?(:|\(.*\))?$/i;
 const ICON_NAME = /^[a-z0-9-]{1,60}$/;
 
-function findSkipReason({values, hasExtraCells, isVariantRow}) {
+/** A row with a status, or a variant of another row, is a product whatever its label. */
+function isTotalsRow({values, firstCell, isVariantRow}) {
+  return (
+    TOTALS_LABEL.test(values.name[0] ?? firstCell) &&
+    values.status.length === 0 &&
+    !isVariantRow
+  );
+}
+
+function findSkipReason(record) {
+  const {values, hasExtraCells, isVariantRow} = record;
   const [name] = values.name;
   const [price] = values.price;
   if (hasExtraCells) {
     return 'extraCells';
   }
+  if (isTotalsRow(record)) {
+    return 'totals';
+  }
   if (!name) {
     return 'noName';
-  }
-  // A row with a status is a product, whatever its name.
-  if (TOTALS_LABEL.test(name) && values.status.length === 0) {
-    return 'totals';
   }
   if (!price) {
     return isVariantRow && values.variant.length === 0 ? 'detail' : 'noPrice';
@@ -150,7 +159,8 @@ export async function mapProducts(table, options, onProgress = () => {}) {
 
   function mapRecord(record) {
     const {rowNumber, values} = record;
-    const name = buildName(values.name[0] ?? '', getVariant(values));
+    const [item] = values.name;
+    const name = item ? buildName(item, getVariant(values)) : '';
     const reason = findSkipReason(record);
     const {problem, numbers} = reason
       ? {problem: {reason}}

@@ -2,7 +2,7 @@
 const NON_PRODUCT_REASONS = ['totals', 'detail'];
 
 function getNameKey(product) {
-  return product.name.normalize('NFC').toLowerCase();
+  return product.name.normalize('NFC').replace(/\s+/g, ' ').toLowerCase();
 }
 
 function getNameAndPriceKey(product) {

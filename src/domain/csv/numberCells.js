@@ -1,14 +1,18 @@
 import {getFractionDigits} from '../currencies';
 import {MAX_PRICE, MAX_STOCK_COUNT} from '../limits';
 import {convertToMinor} from '../money';
-import {MAX_NUMBER_LENGTH, parseDecimal} from '../parseNumber';
+import {
+  convertToAsciiDigits,
+  MAX_NUMBER_LENGTH,
+  parseDecimal,
+} from '../parseNumber';
 
 const AMOUNT_FIELDS = ['price', 'cost'];
 const NUMBER_FIELDS = [...AMOUNT_FIELDS, 'stock', 'lowStockAt'];
 // "1.234" is a thousand in some countries and a fraction in others.
 const AMBIGUOUS_NUMBER = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/;
 const NUMBER = /[.,]?\d(?:[\d\s.,'’]*\d)?/;
-const NEGATIVE_NUMBER = /^[-−–]\s*(.+)$|^\((.+)\)$/;
+const NEGATIVE_NUMBER = /^[-−–](.+)$|^(.+)-$|^\((.+)\)$/;
 const ZERO_PADDING = {'.': /\.0+$/, ',': /,0+$/};
 
 /** The decimal separator that a cell proves, or null. */
@@ -24,7 +28,9 @@ function findDecimalSeparator(cell) {
 
 function collectSeparators(rows, indexes) {
   const separators = rows.flatMap(({cells}) =>
-    indexes.map(index => findDecimalSeparator(cells[index] ?? '')),
+    indexes.map(index =>
+      findDecimalSeparator(convertToAsciiDigits(cells[index] ?? '')),
+    ),
   );
   return [...new Set(separators)].filter(Boolean);
 }
@@ -90,7 +96,10 @@ export function createNumberParser(table, options) {
 
   function parseStock(text, separator) {
     const match = NEGATIVE_NUMBER.exec(text);
-    const result = parseQuantity(match?.[1] ?? match?.[2] ?? text, separator);
+    const result = parseQuantity(
+      match ? match.slice(1).join('') : text,
+      separator,
+    );
     return match && result.value ? {value: -result.value} : result;
   }
 
@@ -101,5 +110,8 @@ export function createNumberParser(table, options) {
     lowStockAt: parseQuantity,
   };
   return (field, text) =>
-    parsers[field](text, chosenSeparator ?? inferredSeparators[field]);
+    parsers[field](
+      convertToAsciiDigits(text),
+      chosenSeparator ?? inferredSeparators[field],
+    );
 }

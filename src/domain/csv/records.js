@@ -5,6 +5,7 @@ import {unescapeFormulas} from './formulaEscape';
  * @typedef {object} ImportRecord The text of one row, by field.
  * @property {number} rowNumber
  * @property {Record<string, string[]>} values The cells of each field that are not blank.
+ * @property {string|null} firstCell
  * @property {boolean} hasExtraCells True if an unquoted delimiter may have shifted the cells.
  * @property {boolean} [isVariantRow] True if the name comes from another row.
  * @property {boolean} [hasVariantRows]
@@ -44,6 +45,7 @@ export function createRecordReader({headers, rows}, columns) {
     return {
       rowNumber,
       values,
+      firstCell: cleanCell(cells[0]),
       hasExtraCells: hasTrailingDelimiter
         ? extraCells.some(cleanCell)
         : extraCells.length > 0,
