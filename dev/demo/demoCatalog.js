@@ -46,26 +46,56 @@ const OLD_TOWN = {
   name: 'Old Town Craft Fair',
   location: 'Market Square',
   boothFeeMinor: 11000,
+  notes:
+    'Pitch 14, by the fountain. Unload before 9 and bring the second table.',
 };
 const NIGHT_MARKET = {
   name: 'Night Market',
   location: 'Harbour Street',
   boothFeeMinor: 9000,
 };
+const MAKERS_POP_UP = {
+  name: 'Makers’ Pop-up',
+  location: 'The Old Brewery',
+  boothFeeMinor: 6000,
+};
 
-/** Oldest first. */
+/** Oldest first. `saleCount` is per day. */
 const PAST_EVENTS = [
   {market: RIVERSIDE, daysAgo: 84, startHour: 8, saleCount: 22},
   {market: RIVERSIDE, daysAgo: 70, startHour: 8, saleCount: 27},
-  {market: OLD_TOWN, daysAgo: 55, startHour: 10, saleCount: 39},
+  {market: OLD_TOWN, daysAgo: 56, startHour: 10, saleCount: 20, dayCount: 2},
   {market: RIVERSIDE, daysAgo: 49, startHour: 8, saleCount: 25},
   {market: RIVERSIDE, daysAgo: 42, startHour: 8, saleCount: 31},
   {market: RIVERSIDE, daysAgo: 35, startHour: 8, saleCount: 29},
   {market: RIVERSIDE, daysAgo: 28, startHour: 8, saleCount: 30},
-  {market: RIVERSIDE, daysAgo: 21, startHour: 8, saleCount: 36},
+  {
+    market: RIVERSIDE,
+    daysAgo: 21,
+    startHour: 8,
+    saleCount: 36,
+    cashDifferenceMinor: 50,
+  },
   {market: NIGHT_MARKET, daysAgo: 16, startHour: 17, saleCount: 7},
-  {market: OLD_TOWN, daysAgo: 14, startHour: 10, saleCount: 48},
-  {market: RIVERSIDE, daysAgo: 7, startHour: 8, saleCount: 41},
+  {
+    market: OLD_TOWN,
+    daysAgo: 14,
+    startHour: 10,
+    saleCount: 48,
+    cashDifferenceMinor: -200,
+  },
+  {
+    market: RIVERSIDE,
+    daysAgo: 7,
+    startHour: 8,
+    saleCount: 41,
+    paidOutCashMinor: 600,
+  },
+];
+
+const PLANNED_EVENTS = [
+  {market: RIVERSIDE, daysAhead: 7},
+  {market: MAKERS_POP_UP, daysAhead: 13},
 ];
 
 const OTHER_EXPENSES = [
@@ -102,5 +132,6 @@ export const DEMO_CATALOG = {
   products: DEMO_PRODUCTS,
   weeklyMarket: RIVERSIDE,
   pastEvents: PAST_EVENTS,
+  plannedEvents: PLANNED_EVENTS,
   expenses: OTHER_EXPENSES,
 };

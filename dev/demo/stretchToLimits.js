@@ -22,6 +22,10 @@ export function stretchToLimits(catalog, currency) {
     name: stretchName(market.name),
     boothFeeMinor: scaleAmount(market.boothFeeMinor),
   });
+  const stretchEvent = event => ({
+    ...event,
+    market: stretchMarket(event.market),
+  });
 
   return {
     products: catalog.products.map(({draft, ...product}) => ({
@@ -34,10 +38,8 @@ export function stretchToLimits(catalog, currency) {
       },
     })),
     weeklyMarket: stretchMarket(catalog.weeklyMarket),
-    pastEvents: catalog.pastEvents.map(event => ({
-      ...event,
-      market: stretchMarket(event.market),
-    })),
+    pastEvents: catalog.pastEvents.map(stretchEvent),
+    plannedEvents: catalog.plannedEvents.map(stretchEvent),
     expenses: catalog.expenses.map(expense => ({
       ...expense,
       amountMinor: scaleAmount(expense.amountMinor),

@@ -1,4 +1,4 @@
-import {addHours, startOfDay, subDays} from 'date-fns';
+import {addDays, addHours, startOfDay, subDays} from 'date-fns';
 import {formatCalendarDate} from '../../src/domain/dates';
 import {calculateSubtotal} from '../../src/domain/sale';
 import {createEvent, endEvent, startEvent} from '../../src/queries/events';
@@ -92,17 +92,31 @@ export async function writeDemoSeason(connection, catalog) {
     }
   }
 
-  for (const {market, daysAgo, startHour, saleCount} of catalog.pastEvents) {
+  for (const event of catalog.pastEvents) {
+    const {market, daysAgo, startHour, saleCount, dayCount = 1} = event;
+    const {paidOutCashMinor = null, cashDifferenceMinor = 0} = event;
     const startTime = addHours(getDay(daysAgo), startHour);
-    const eventId = await openMarket(market, startTime);
-    await writeSales(saleCount, startTime, MARKET_DURATION_MS);
+    const lastStartTime = addDays(startTime, dayCount - 1);
+    const endDate = dayCount > 1 ? formatCalendarDate(lastStartTime) : null;
+    const eventId = await openMarket({...market, endDate}, startTime);
+    for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
+      await writeSales(
+        saleCount,
+        addDays(startTime, dayIndex),
+        MARKET_DURATION_MS,
+      );
+    }
 
-    const closing = getConnectionAt(Number(startTime) + MARKET_DURATION_MS);
+    const closing = getConnectionAt(Number(lastStartTime) + MARKET_DURATION_MS);
     const {cashMinor} = await getEventTotals(closing, eventId);
     await endEvent(closing, {
       id: eventId,
+      paidOutCashMinor,
       countedCashMinor:
-        OPENING_CASH_MINOR + cashMinor + random.pickItem([0, 0, -200, 50]),
+        OPENING_CASH_MINOR +
+        cashMinor -
+        (paidOutCashMinor ?? 0) +
+        cashDifferenceMinor,
     });
     await saveExpense(closing, {
       eventId,
@@ -114,7 +128,7 @@ export async function writeDemoSeason(connection, catalog) {
     for (const {id, popularity} of trackedProducts) {
       await restockProduct(closing, {
         productId: id,
-        quantity: Math.ceil((popularity * saleCount) / 22),
+        quantity: Math.ceil((popularity * saleCount * dayCount) / 22),
       });
     }
   }
@@ -126,10 +140,12 @@ export async function writeDemoSeason(connection, catalog) {
     });
   }
   await writeSales(2, addHours(getDay(3), 15), HOUR_MS);
-  await createEvent(connection, {
-    ...catalog.weeklyMarket,
-    date: formatCalendarDate(getDay(-7)),
-  });
+  for (const {market, daysAhead} of catalog.plannedEvents) {
+    await createEvent(connection, {
+      ...market,
+      date: formatCalendarDate(getDay(-daysAhead)),
+    });
+  }
 
   const openingTime = Math.max(now - 2 * HOUR_MS, getDay(0));
   await openMarket(catalog.weeklyMarket, openingTime);

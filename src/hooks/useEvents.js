@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../context/ConfirmContext';
+import {useFormatter} from '../context/FormatterContext';
 import {useServices} from '../context/ServicesContext';
 import {getPresetRange} from '../domain/dateRange';
 import {
@@ -104,12 +105,17 @@ export function useConfirmStart() {
   const {t} = useTranslation('events', {keyPrefix: 'switch'});
   const {database} = useServices();
   const confirm = useConfirm();
+  const {formatShortDate} = useFormatter();
 
   return async event => {
     const activeEvent = await database.read(getActiveEvent);
     const endsOtherEvent = activeEvent !== null && activeEvent.id !== event.id;
     const consequences = [
-      endsOtherEvent && t('endsOther', {name: activeEvent.name}),
+      endsOtherEvent &&
+        t('endsOther', {
+          name: activeEvent.name,
+          date: formatShortDate(activeEvent.date),
+        }),
       Number.isInteger(event.countedCashMinor) && t('clearsCount'),
     ].filter(Boolean);
     return (

@@ -7,7 +7,7 @@ import EventEndForm from '../components/events/EventEndForm';
 import {useFormatter} from '../context/FormatterContext';
 import {useSnackbar} from '../context/SnackbarContext';
 import {getChangedFields} from '../domain/changedFields';
-import {useEndEvent, useEvent} from '../hooks/useEvents';
+import {useEndEvent, useEvent, useSaveEvent} from '../hooks/useEvents';
 
 export default function EventEndScreen({navigation, route}) {
   const {t} = useTranslation('events');
@@ -16,13 +16,15 @@ export default function EventEndScreen({navigation, route}) {
   const {showSnackbar} = useSnackbar();
   const query = useEvent(eventId);
   const endEvent = useEndEvent();
+  const saveEvent = useSaveEvent();
 
   function handleSubmit(values, {initialValues}) {
     const changes = getChangedFields(
       parseCashCountValues(initialValues, formatter),
       parseCashCountValues(values, formatter),
     );
-    return endEvent.mutateAsync({id: eventId, ...changes});
+    const mutation = isRecount ? saveEvent : endEvent;
+    return mutation.mutateAsync({id: eventId, ...changes});
   }
 
   function handleSaved() {
