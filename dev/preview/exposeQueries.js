@@ -1,3 +1,5 @@
+import {createBrowserDriver} from './createBrowserDriver';
+
 const queryModules = import.meta.glob(
   ['../../src/queries/*.js', '!**/*.test.js'],
   {eager: true},
@@ -8,6 +10,7 @@ const queries = Object.assign({}, ...Object.values(queryModules));
 export function exposeQueries(database) {
   globalThis.runQuery = (name, ...args) =>
     database.write(queries[name], ...args);
+  globalThis.createBrowserDriver = createBrowserDriver;
   // A write starts a sync, and a read does not.
   globalThis.readQuery = (name, ...args) =>
     database.read(queries[name], ...args);

@@ -35,6 +35,13 @@ body,
 * {
   scrollbar-width: none;
 }
+/* Phones position glyphs without hinting. */
+body,
+input,
+textarea,
+button {
+  text-rendering: geometricPrecision;
+}
 input,
 textarea {
   outline: none;

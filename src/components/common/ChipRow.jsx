@@ -19,7 +19,7 @@ export default function ChipRow({isScrollable = false, children}) {
 }
 
 const styles = StyleSheet.create({
-  wrapping: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
+  wrapping: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
   scrollView: {flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN},
   line: {paddingHorizontal: SCREEN_MARGIN, alignItems: 'center', gap: 8},
 });
