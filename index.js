@@ -12,6 +12,8 @@ import {filePicker} from './src/platform/filePicker';
 import {haptics} from './src/platform/haptics';
 import {keepAwake} from './src/platform/keepAwake';
 import {networkMonitor} from './src/platform/networkMonitor';
+import {photoFiles} from './src/platform/photoFiles';
+import {photoPicker} from './src/platform/photoPicker';
 import {sessionStore} from './src/platform/sessionStore';
 import {settingsStore} from './src/platform/settingsStore';
 import {openSqliteDriver} from './src/platform/sqliteDriver';
@@ -26,6 +28,8 @@ const services = {
   haptics,
   keepAwake,
   networkMonitor,
+  photoFiles,
+  photoPicker,
   sessionStore,
   settingsStore,
 };

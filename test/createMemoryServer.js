@@ -12,12 +12,25 @@ export function buildErrorResponse(status, code, headers = {}) {
 
 /** Ends a request as an axios adapter does. */
 export function settleRequest(config, {status = 200, headers = {}, data = ''}) {
-  const body = typeof data === 'string' ? data : JSON.stringify(data);
+  const isRaw = typeof data === 'string' || Buffer.isBuffer(data);
+  const rawBody = isRaw ? data : JSON.stringify(data);
+  const body =
+    config.responseType === 'arraybuffer' ? Buffer.from(rawBody) : rawBody;
   const response = {config, status, headers, data: body};
   if (status >= 300) {
     throw new AxiosError(`Status ${status}`, undefined, config, null, response);
   }
   return response;
+}
+
+function handlePhotoRequest(photos, {method, url, data}) {
+  if (method === 'put') {
+    photos.set(url, Buffer.from(data));
+    return {status: 204};
+  }
+  return photos.has(url)
+    ? {data: photos.get(url)}
+    : buildErrorResponse(404, 'not_found');
 }
 
 function waitForDelay(delayMs, {timeout, signal}) {
@@ -35,7 +48,7 @@ function waitForDelay(delayMs, {timeout, signal}) {
 }
 
 /**
- * The API in memory, as an axios adapter, without validation, sockets or photos. Every sign-in
+ * The API in memory, as an axios adapter, without validation or sockets. Every sign-in
  * code is MEMORY_SERVER_CODE. Set `failure` to an error response, or `delayMs`, to switch a fault on.
  */
 export function createMemoryServer({pageSize = 500} = {}) {
@@ -62,6 +75,7 @@ export function createMemoryServer({pageSize = 500} = {}) {
         ...createMemoryAccount(),
         email,
         userId: createId(),
+        photos: new Map(),
       });
     }
     const account = accountsByEmail.get(email);
@@ -72,8 +86,9 @@ export function createMemoryServer({pageSize = 500} = {}) {
     };
   }
 
-  function handleRequest({url, data, params, headers}) {
-    const body = data && JSON.parse(data);
+  function handleRequest(config) {
+    const {url, data, params, headers} = config;
+    const body = typeof data === 'string' ? JSON.parse(data) : null;
     if (url === '/auth/code') {
       return {status: 204};
     }
@@ -84,6 +99,9 @@ export function createMemoryServer({pageSize = 500} = {}) {
     const account = accountsByToken.get(token);
     if (!account || accountsByEmail.get(account.email) !== account) {
       return buildErrorResponse(401, 'unauthorized');
+    }
+    if (url.startsWith('/photos/')) {
+      return handlePhotoRequest(account.photos, config);
     }
     switch (url) {
       case '/sync/push':

@@ -3,6 +3,7 @@ import {AxiosError} from 'axios';
 import {createCloudServices} from '../src/services/createCloudServices';
 import {createFakeExportFiles} from './createFakeExportFiles';
 import {createTestClock, createTestDatabase} from './factories';
+import {createFakePhotoFiles, createFakePhotoPicker} from './fakePhotos';
 import {
   createFakeNetworkMonitor,
   createFakeSessionStore,
@@ -51,6 +52,8 @@ export async function createTestPhone(
     deviceLocale: {currencyCode: currency},
     exportFiles: createFakeExportFiles(),
     networkMonitor: createFakeNetworkMonitor(),
+    photoFiles: createFakePhotoFiles(),
+    photoPicker: createFakePhotoPicker(),
     sessionStore: createFakeSessionStore(),
     settingsStore: createFakeSettingsStore(),
     ...overrides,

@@ -1,8 +1,10 @@
 import {createDatabase} from '../../src/database/createDatabase';
 import {browserDatePicker} from './browserDatePicker';
 import {browserFilePicker} from './browserFilePicker';
+import {browserPhotoPicker} from './browserPhotoPicker';
 import {createBrowserDriver} from './createBrowserDriver';
 import {createBrowserExportFiles} from './createBrowserExportFiles';
+import {createBrowserPhotoFiles} from './createBrowserPhotoFiles';
 
 const REGION_CURRENCIES = {
   AU: 'AUD',
@@ -80,6 +82,8 @@ export function createBrowserServices(storageName) {
       deactivate: () => recordCall('keepAwake', 'false'),
     },
     networkMonitor,
+    photoFiles: createBrowserPhotoFiles(storageName),
+    photoPicker: browserPhotoPicker,
     sessionStore: createSessionStore(storageName),
     settingsStore: createSettingsStore(storageName),
   };

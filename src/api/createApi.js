@@ -1,4 +1,5 @@
 import axios from 'axios';
+import {detectPhotoType} from '../domain/photo';
 import {ApiError} from './ApiError';
 
 /**
@@ -11,6 +12,8 @@ const SCHEMA_VERSION = 1;
 const TIMEOUT_MS = 10_000;
 // A timeout covers the whole transfer, and a full page needs more than 10 s on a weak signal.
 const PULL_TIMEOUT_MS = 60_000;
+const PHOTO_DOWNLOAD_TIMEOUT_MS = 120_000;
+const MAX_ERROR_BYTES = 1024;
 const MIN_UPLOAD_BYTES_PER_MS = 8;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
@@ -21,6 +24,23 @@ function isNoContent({status}) {
 
 function hasField(field) {
   return ({data}) => data?.[field] !== undefined;
+}
+
+function isPhoto({status, data}) {
+  return status === 200 && detectPhotoType(data) !== null;
+}
+
+// With a binary response type, the JSON of an error also arrives as bytes. Hermes has no
+// TextDecoder, and error codes are ASCII.
+function parseBinaryResponse(content, _headers, status) {
+  const bytes = new Uint8Array(content);
+  return status < 300
+    ? bytes.buffer
+    : JSON.parse(String.fromCharCode(...bytes.subarray(0, MAX_ERROR_BYTES)));
+}
+
+function getUploadTimeout(byteCount) {
+  return TIMEOUT_MS + Math.ceil(byteCount / MIN_UPLOAD_BYTES_PER_MS);
 }
 
 function createApiError({message, response}) {
@@ -49,7 +69,10 @@ export function createApi(
   });
 
   async function sendRequest({token, ...config}, isExpectedResponse) {
-    const headers = token ? {Authorization: `Bearer ${token}`} : {};
+    const headers = {
+      ...config.headers,
+      ...(token && {Authorization: `Bearer ${token}`}),
+    };
     const response = await client.request({...config, headers}).catch(error => {
       throw createApiError(error);
     });
@@ -108,7 +131,7 @@ export function createApi(
         data: body,
         // The default transform would parse the string again.
         transformRequest: [],
-        timeout: TIMEOUT_MS + Math.ceil(body.length / MIN_UPLOAD_BYTES_PER_MS),
+        timeout: getUploadTimeout(body.length),
       },
       hasField('acceptedIds'),
     );
@@ -128,6 +151,41 @@ export function createApi(
         timeout: PULL_TIMEOUT_MS,
       },
       hasField('syncedAt'),
+    );
+  }
+
+  /**
+   * @param {Credentials} credentials
+   * @param {ArrayBuffer} content
+   */
+  function putPhoto(credentials, id, content) {
+    return sendRequest(
+      {
+        ...credentials,
+        method: 'put',
+        url: `/photos/${id}`,
+        data: content,
+        headers: {'Content-Type': detectPhotoType(content)},
+        timeout: getUploadTimeout(content.byteLength),
+      },
+      isNoContent,
+    );
+  }
+
+  /**
+   * @param {Credentials} credentials
+   * @returns {Promise<ArrayBuffer>}
+   */
+  function getPhoto(credentials, id) {
+    return sendRequest(
+      {
+        ...credentials,
+        url: `/photos/${id}`,
+        responseType: 'arraybuffer',
+        transformResponse: parseBinaryResponse,
+        timeout: PHOTO_DOWNLOAD_TIMEOUT_MS,
+      },
+      isPhoto,
     );
   }
 
@@ -156,6 +214,8 @@ export function createApi(
     deleteAccount,
     pushRecords,
     pullRecords,
+    putPhoto,
+    getPhoto,
     openLiveSocket,
   };
 }

@@ -1,4 +1,5 @@
 import {getDeviceState, setDeviceState} from './deviceState';
+import {countPendingPhotos, markAllPhotosDirty} from './photos';
 import {refreshStock} from './stock';
 import {discardCurrencyChange, matchAccountCurrency} from './syncCurrency';
 import {
@@ -47,7 +48,11 @@ export function setCodeLock(connection, codeLock) {
 
 /** The number of changes that the owner's account lacks. 0 without an owner. */
 export async function countUnsyncedChanges(connection) {
-  return (await getOwner(connection)) ? countDirtyRecords(connection) : 0;
+  if (!(await getOwner(connection))) {
+    return 0;
+  }
+  const recordCount = await countDirtyRecords(connection);
+  return recordCount + (await countPendingPhotos(connection));
 }
 
 // These came with tombstones. A push cannot carry them, so the account might never get them.
@@ -79,6 +84,7 @@ export async function assignOwner(connection, {userId, email, currency}) {
   await setSyncCursor(connection, null);
   await removeMovesWithoutSale(connection);
   await markAllRecordsDirty(connection);
+  await markAllPhotosDirty(connection);
 }
 
 export function removeOwner(connection) {

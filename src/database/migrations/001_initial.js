@@ -126,6 +126,21 @@ export default [
   'CREATE INDEX stock_moves_by_sale ON stock_moves (ref_id) WHERE ref_id IS NOT NULL',
   'CREATE INDEX stock_moves_dirty ON stock_moves (id) WHERE dirty',
 
+  // One row for each photo file on this phone. dirty means that the account lacks the photo.
+  `CREATE TABLE photos (
+    id TEXT PRIMARY KEY,
+    dirty INTEGER NOT NULL
+  ) STRICT, WITHOUT ROWID`,
+  'CREATE INDEX photos_dirty ON photos (id) WHERE dirty',
+  `CREATE INDEX products_by_photo ON products (photo_id)
+    WHERE photo_id IS NOT NULL AND deleted_at IS NULL`,
+  `CREATE INDEX expenses_by_photo ON expenses (photo_id)
+    WHERE photo_id IS NOT NULL AND deleted_at IS NULL`,
+  `CREATE VIEW photo_references AS
+    SELECT photo_id FROM products WHERE photo_id IS NOT NULL AND deleted_at IS NULL
+    UNION ALL
+    SELECT photo_id FROM expenses WHERE photo_id IS NOT NULL AND deleted_at IS NULL`,
+
   // Derived tables, recomputed inside each writing transaction.
   `CREATE TABLE product_stock (
     product_id TEXT PRIMARY KEY,

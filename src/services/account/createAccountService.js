@@ -14,7 +14,7 @@ import {convertErrorToResult, Outcome} from './Outcome';
  * @property {{email: string, lockedUntil: number}|null} codeLock The last lock, which may have ended.
  * @property {number} eraseCount Increases with each erase, after which cached data must be dropped.
  *
- * @typedef {object} AccountContext The platform services, `api` and `sync`, plus:
+ * @typedef {object} AccountContext The platform services, `api`, `photos` and `sync`, plus:
  * @property {ReturnType<typeof createObjectStore>} store
  * @property {ReturnType<typeof createTokenSession>} session
  * @property {() => void} onErase
@@ -34,7 +34,7 @@ const INITIAL_STATE = {
  * to `{outcome}`, and rejects only for a storage failure or a RuleError.
  */
 export function createAccountService(services) {
-  const {database, sync} = services;
+  const {database, photos, sync} = services;
   const store = createObjectStore(INITIAL_STATE);
   const session = createTokenSession({
     ...services,
@@ -87,6 +87,7 @@ export function createAccountService(services) {
 
   /** Loads the stored state, and starts syncing if there is a token. */
   async function start() {
+    await photos.reconcileFiles();
     await sync.start();
     await session.restore(Boolean(await database.read(getOwner)));
   }

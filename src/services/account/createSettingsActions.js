@@ -25,6 +25,7 @@ export function createSettingsActions(context) {
   async function signOut(confirmedCount = 0) {
     const token = session.getToken();
     await sync.syncNow();
+    await sync.waitForPhotoUploads();
     await eraseDevice(context, confirmedCount);
     session.revoke(token);
   }
@@ -45,6 +46,11 @@ export function createSettingsActions(context) {
       // A phone in another currency can never complete a sync, and keeps what it has.
       if (![SyncStatus.SYNCED, SyncStatus.CURRENCY_MISMATCH].includes(status)) {
         return getSyncFailure(status);
+      }
+      // The account may hold the only copy of a photo.
+      await sync.waitUntilIdle();
+      if (sync.getState().photoDownloadError) {
+        return {outcome: Outcome.SYNC_FAILED};
       }
     }
     await session.endAfter(() => api.deleteAccount({token}));

@@ -21,6 +21,7 @@ export async function eraseDevice(context, confirmedCount) {
   });
 
   // Everything that is stored outside the database's tables is removed here.
+  await context.photos.reconcileFiles();
   await sync.resetState();
   await context.exportFiles.deleteAll();
   await settingsStore.removeItem(CACHED_CURRENCY_KEY);

@@ -19,6 +19,8 @@ const LAST_SYNC_KEY = 'lastSyncAt';
  * @property {import('./runSync').Progress|null} progress
  * @property {number} pendingCount Changes that the account lacks. 0 without an account.
  * @property {import('./pushChanges').RejectedRecord[]} rejectedRecords
+ * @property {Error|null} photoUploadError Why photos are waiting. It does not affect `status`.
+ * @property {Error|null} photoDownloadError
  * @property {string|null} lastSyncAt
  * @property {string|null} adoptedCurrency Set until `dismissAdoptedCurrency`.
  */
@@ -30,6 +32,8 @@ const INITIAL_STATE = {
   progress: null,
   pendingCount: 0,
   rejectedRecords: [],
+  photoUploadError: null,
+  photoDownloadError: null,
   lastSyncAt: null,
   adoptedCurrency: null,
 };
@@ -46,6 +50,7 @@ export function createSyncService({
   api,
   database,
   networkMonitor,
+  photos,
   settingsStore,
 }) {
   const {getState, setState, subscribe} = createObjectStore(INITIAL_STATE);
@@ -57,12 +62,17 @@ export function createSyncService({
 
   /** Never rejects. Resolves to the SyncStatus once this run and any queued ones have ended. */
   async function syncNow() {
+    session?.photoSync.clearSkippedIds();
     return session ? session.requestRun() : SyncStatus.OFF;
   }
 
-  /** Resolves once no run is in progress, without starting one. */
+  /** Resolves once no run or photo transfer is in progress, without starting one. */
   async function waitUntilIdle() {
-    await session?.waitForRuns();
+    await session?.waitUntilIdle();
+  }
+
+  async function waitForPhotoUploads() {
+    await session?.photoSync.waitForUploads();
   }
 
   function refreshState() {
@@ -88,7 +98,8 @@ export function createSyncService({
 
   function handleCommit(source) {
     if (source === WriteSource.USER) {
-      syncNow();
+      // Not syncNow, which would ask for every skipped photo again after each sale.
+      session?.requestRun();
       refreshState();
     }
   }
@@ -139,10 +150,12 @@ export function createSyncService({
     session = createSyncSession({
       api,
       database,
+      photos,
       token,
       isRetry: retrySchedule.hasFailures,
       onStateChange: setState,
       onRunEnd: handleRunEnd,
+      onPhotoUpload: refreshState,
       onUnauthorized,
     });
     refreshState();
@@ -155,7 +168,12 @@ export function createSyncService({
     await session?.close();
     session = null;
     retrySchedule.cancel();
-    setState({status: SyncStatus.OFF, error: null});
+    setState({
+      status: SyncStatus.OFF,
+      error: null,
+      photoUploadError: null,
+      photoDownloadError: null,
+    });
   }
 
   /** Clears what is known about the previous account. The session must be closed. */
@@ -170,6 +188,7 @@ export function createSyncService({
     subscribe,
     syncNow,
     waitUntilIdle,
+    waitForPhotoUploads,
     setForeground,
     dismissAdoptedCurrency,
     start,

@@ -1,4 +1,5 @@
 import {CurrencyMismatchError} from '../../queries/syncCurrency';
+import {createPhotoSync} from '../photos/createPhotoSync';
 import {connectLiveSocket} from './connectLiveSocket';
 import {runSync} from './runSync';
 import {SyncStatus} from './SyncStatus';
@@ -18,19 +19,31 @@ function getFailureStatus(error) {
  * @param {object} options
  * @param {(changes: object) => void} options.onStateChange
  * @param {(result: {status: string, error: Error|null}) => Promise<void>} options.onRunEnd Must not reject.
+ * @param {() => Promise<void>} options.onPhotoUpload Must not reject.
  * @param {() => void} options.onUnauthorized
  */
 export function createSyncSession({
   api,
   database,
+  photos,
   token,
   isRetry,
   onStateChange,
   onRunEnd,
+  onPhotoUpload,
   onUnauthorized,
 }) {
   const abortController = new AbortController();
   const {signal} = abortController;
+  const photoSync = createPhotoSync({
+    api,
+    database,
+    photos,
+    credentials: {token, signal},
+    onStateChange,
+    onUpload: onPhotoUpload,
+    onUnauthorized: handleUnauthorized,
+  });
   let activeRuns = null;
   let isRunQueued = false;
   // Null unless the last run succeeded, so that any signal starts a run after a failure.
@@ -55,6 +68,7 @@ export function createSyncSession({
       });
       cursor = result.cursor;
       onStateChange({rejectedRecords: result.rejectedRecords});
+      photoSync.requestTransfers();
       return {status: SyncStatus.SYNCED, error: null};
     } catch (error) {
       if (error.code === 'unauthorized') {
@@ -117,8 +131,13 @@ export function createSyncSession({
   async function close() {
     abortController.abort();
     setLive(false);
-    await activeRuns;
+    await waitUntilIdle();
   }
 
-  return {requestRun, setLive, close, waitForRuns: () => activeRuns};
+  async function waitUntilIdle() {
+    await activeRuns;
+    await photoSync.waitUntilIdle();
+  }
+
+  return {requestRun, setLive, close, waitUntilIdle, photoSync};
 }
