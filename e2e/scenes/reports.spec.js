@@ -35,8 +35,8 @@ test('reports by event', async ({demoPage: page, captureState}) => {
   await getChoice(page, '12 months').click();
   await getChoice(page, 'By event').click();
   await captureState('reports-by-event');
-  await scrollToHeading(page, 'Best events');
   await getChoice(page, 'Most profitable').click();
+  await scrollToHeading(page, 'Best markets');
   await captureState('reports-rankings');
   await scrollToHeading(page, 'Event by event');
   await captureState('reports-event-rows');

@@ -42,7 +42,7 @@ export async function chooseCustomRange(page, startDate, endDate) {
 
 /** `name` is the start of the chart's summary. */
 export function getChart(page, name) {
-  return page.getByRole('img', {name});
+  return page.getByRole('figure', {name});
 }
 
 /** Scrolls a section of the report to the top of the screen. */

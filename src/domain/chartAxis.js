@@ -41,24 +41,24 @@ export function calculateValueAxis(values, minimumStep) {
 }
 
 /**
- * Places labels under equally wide slots, leaving out those that would touch the one before.
+ * Centres labels under equally wide slots, at the shortest regular interval at which none touch.
  *
- * @param {{slotCount: number, plotWidth: number, labelWidth: number}} layout
- * @returns {Array<{index: number, left: number}>} Every label lies within the plot's width.
+ * @param {{slotCount: number, plotWidth: number, labelWidth: number, overhang: number}} layout
+ *   `overhang` is how far a label may extend beyond either end of the plot.
+ * @returns {Array<{index: number, left: number}>}
  */
-export function placeAxisLabels({slotCount, plotWidth, labelWidth}) {
+export function placeAxisLabels({slotCount, plotWidth, labelWidth, overhang}) {
   const slotWidth = plotWidth / slotCount;
   const stride = Math.ceil(labelWidth / slotWidth);
-  // The first and last labelled slots are far enough from the edges to have a centred label.
-  const edgeSlotCount = Math.ceil((labelWidth / slotWidth - 1) / 2);
-  const firstIndex = Math.min(edgeSlotCount, Math.floor((slotCount - 1) / 2));
-  const lastIndex = Math.max(slotCount - 1 - edgeSlotCount, firstIndex);
-
-  const labels = [];
-  for (let index = firstIndex; index <= lastIndex; index += stride) {
-    labels.push({index, left: (index + 0.5) * slotWidth - labelWidth / 2});
-  }
-  return slotCount === 0 ? [] : labels;
+  return Array.from({length: slotCount}, (_, index) => ({
+    index,
+    left: (index + 0.5) * slotWidth - labelWidth / 2,
+  }))
+    .filter(
+      ({left}) =>
+        left >= -overhang && left + labelWidth <= plotWidth + overhang,
+    )
+    .filter((_, position) => position % stride === 0);
 }
 
 /** The slot under a horizontal position, or the nearest one if the position is outside the plot. */
@@ -68,14 +68,14 @@ export function getSlotIndex({slotCount, plotWidth, x}) {
 }
 
 /**
- * An amount in at most three digits: "$290", "$1.5K", "−$20M". Hermes on iOS has no compact notation.
+ * An amount rounded to a few digits: "$4.50", "$290", "$1.5K", "−$20M". Hermes on iOS has no compact notation.
  *
  * @param {import('./formatter').Formatter} formatter
  */
 export function formatCompactAmount(amountMinor, formatter) {
   const minorPerMajor = convertToMinor(1, formatter.currency);
   const absoluteMinor = Math.abs(amountMinor);
-  if (absoluteMinor < minorPerMajor) {
+  if (absoluteMinor < 10 * minorPerMajor) {
     return formatter.formatShortAmount(amountMinor);
   }
 

@@ -6,7 +6,7 @@ import ChartLabel, {LABEL_HEIGHT, useLabelWidth} from './ChartLabel';
 import ChartTooltip from './ChartTooltip';
 import {useSlotSelection} from './useSlotSelection';
 
-/** gifted-charts draws the top of its value axis this far below its own top edge. */
+/** Room above the highest tick for its label and for a point on it. */
 export const PLOT_TOP = 10;
 const PLOT_BOTTOM = 8;
 
@@ -17,7 +17,7 @@ export const BARE_PLOT_PROPS = {
   hideYAxisText: true,
   rulesType: 'solid',
   xAxisLabelsAtBottom: true,
-  yAxisExtraHeight: 0,
+  yAxisExtraHeight: PLOT_TOP,
   yAxisLabelWidth: 0,
   yAxisThickness: 0,
 };
@@ -60,7 +60,7 @@ export default function ChartFrame({
       style={{minHeight: height + LABEL_HEIGHT}}
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width || width)}>
       {plotWidth > 0 && items.length > 0 && (
-        <View accessible role="img" aria-label={summary}>
+        <View accessible role="figure" aria-label={summary}>
           {tickLabels.map((label, index) => (
             <ChartLabel
               key={index}
@@ -99,7 +99,7 @@ export default function ChartFrame({
       )}
       {isSelected && (
         <ChartTooltip
-          side={selectedIndex < items.length / 2 ? 'right' : 'left'}
+          position={(plotLeft + (selectedIndex + 0.5) * slotWidth) / width}
           {...getTooltip(items[selectedIndex])}
         />
       )}

@@ -48,15 +48,22 @@ export default function ColumnChart({
   function renderPlot({plotWidth, slotWidth}) {
     const width = Math.min(slotWidth * COLUMN_WIDTH_RATIO, MAX_COLUMN_WIDTH);
     const radius = Math.min(width / 4, 6);
+    const bars = columns.map(column => ({
+      value: getColumnHeight(column),
+      frontColor:
+        column.value === highestValue ? colors.accent : colors.primary,
+    }));
+    // `initialSpacing` pads two nested views, so its effect depends on the layout engine.
+    const leadingGap = {
+      value: 0,
+      barWidth: (slotWidth - width) / 2,
+      spacing: 0,
+    };
     return (
       <>
         <BarChart
           {...BARE_PLOT_PROPS}
-          data={columns.map(column => ({
-            value: getColumnHeight(column),
-            frontColor:
-              column.value === highestValue ? colors.accent : colors.primary,
-          }))}
+          data={[leadingGap, ...bars]}
           disablePress
           width={plotWidth}
           height={plotHeight}
@@ -66,7 +73,7 @@ export default function ColumnChart({
           barBorderTopLeftRadius={radius}
           barBorderTopRightRadius={radius}
           spacing={slotWidth - width}
-          initialSpacing={(slotWidth - width) / 2}
+          initialSpacing={0}
           hideRules={!axis}
           rulesColor={colors.divider}
           xAxisColor={colors.divider}

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {LineChart} from 'react-native-gifted-charts';
 import {useTheme} from 'react-native-paper';
 import {useFormatter} from '../../context/FormatterContext';
@@ -8,21 +7,9 @@ import ChartFrame, {BARE_PLOT_PROPS} from './ChartFrame';
 import {useAmountAxis} from './useAmountAxis';
 
 const PLOT_HEIGHT = 120;
-const MARKER_SIZE = 10;
-const MIN_MARKER_SPACING = 12;
+const POINT_RADIUS = 4;
+const MIN_POINT_SPACING = 12;
 const AREA_OPACITY = 0.16;
-
-function Marker({color}) {
-  const {colors} = useTheme();
-  return (
-    <View
-      style={[
-        styles.marker,
-        {borderColor: color, backgroundColor: colors.surface},
-      ]}
-    />
-  );
-}
 
 function summarizePoints(points, t, formatAmount) {
   const rankedPoints = rankBy(points, point => point.totals.profitMinor);
@@ -48,21 +35,20 @@ export default function ProfitLineChart({points}) {
     points.flatMap(({totals}) => [totals.revenueMinor, totals.profitMinor]),
   );
   const stepHeight = PLOT_HEIGHT / (axis.ticks.length - 1);
+  // A spare section, which ChartFrame crops, keeps a point on the lowest tick from being cut in half.
+  const lowerSectionCount = axis.negativeSectionCount + 1;
 
   // Values are passed in axis steps, so the plot's scale is the same in every currency.
-  function buildSeries(field, color) {
-    return points.map(({totals}) => ({
-      value: totals[field] / axis.step,
-      customDataPoint: () => <Marker color={color} />,
-    }));
+  function buildSeries(field) {
+    return points.map(({totals}) => ({value: totals[field] / axis.step}));
   }
 
   function renderPlot({plotWidth, slotWidth}) {
     return (
       <LineChart
         {...BARE_PLOT_PROPS}
-        data={buildSeries('revenueMinor', colors.revenue)}
-        data2={buildSeries('profitMinor', colors.profit)}
+        data={buildSeries('revenueMinor')}
+        data2={buildSeries('profitMinor')}
         color1={colors.revenue}
         color2={colors.profit}
         thickness={2.5}
@@ -71,10 +57,10 @@ export default function ProfitLineChart({points}) {
         endFillColor1={colors.primary}
         startOpacity1={AREA_OPACITY}
         endOpacity1={AREA_OPACITY}
-        hideDataPoints={slotWidth < MIN_MARKER_SPACING}
-        dataPointsWidth={MARKER_SIZE}
-        dataPointsHeight={MARKER_SIZE}
-        disableForeignObject
+        hideDataPoints={slotWidth < MIN_POINT_SPACING}
+        dataPointsRadius={POINT_RADIUS}
+        dataPointsColor1={colors.revenue}
+        dataPointsColor2={colors.profit}
         width={plotWidth}
         spacing={slotWidth}
         initialSpacing={slotWidth / 2}
@@ -82,8 +68,8 @@ export default function ProfitLineChart({points}) {
         height={axis.positiveSectionCount * stepHeight}
         maxValue={axis.positiveSectionCount}
         noOfSections={axis.positiveSectionCount}
-        mostNegativeValue={-axis.negativeSectionCount}
-        noOfSectionsBelowXAxis={axis.negativeSectionCount}
+        mostNegativeValue={-lowerSectionCount}
+        noOfSectionsBelowXAxis={lowerSectionCount}
         rulesColor={colors.divider}
         xAxisColor={colors.outline}
       />
@@ -107,12 +93,3 @@ export default function ProfitLineChart({points}) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  marker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    borderWidth: 2,
-    borderRadius: MARKER_SIZE / 2,
-  },
-});

@@ -18,7 +18,7 @@ export default function ReportFigure({
 }) {
   const {colors} = useTheme();
   return (
-    <View>
+    <View style={styles.figure}>
       <View style={styles.heading}>
         <View aria-hidden style={styles.label}>
           {legendColor && (
@@ -42,6 +42,7 @@ export default function ReportFigure({
 }
 
 const styles = StyleSheet.create({
+  figure: {flexGrow: 1, justifyContent: 'space-between'},
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
