@@ -35,6 +35,10 @@ CREATE TABLE sign_in_codes (
 );
 
 -- Records have no foreign keys to each other: a sale can arrive before its product or event.
+--
+-- Each synced_at index has a predicate that every row satisfies. It hides the index from queries
+-- that do not filter on synced_at, so stale statistics cannot turn a lookup by id into a scan of
+-- the whole account.
 
 CREATE TABLE products (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -55,7 +59,7 @@ CREATE TABLE products (
   synced_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX products_synced_at ON products (user_id, synced_at);
+CREATE INDEX products_synced_at ON products (user_id, synced_at) WHERE synced_at IS NOT NULL;
 CREATE INDEX products_deleted ON products (user_id, synced_at) WHERE deleted_at IS NOT NULL;
 CREATE INDEX products_photo_id ON products (user_id, photo_id) WHERE photo_id IS NOT NULL;
 
@@ -79,7 +83,7 @@ CREATE TABLE events (
   synced_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX events_synced_at ON events (user_id, synced_at);
+CREATE INDEX events_synced_at ON events (user_id, synced_at) WHERE synced_at IS NOT NULL;
 CREATE INDEX events_deleted ON events (user_id, synced_at) WHERE deleted_at IS NOT NULL;
 
 CREATE TABLE sales (
@@ -102,7 +106,7 @@ CREATE TABLE sales (
   synced_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX sales_synced_at ON sales (user_id, synced_at);
+CREATE INDEX sales_synced_at ON sales (user_id, synced_at) WHERE synced_at IS NOT NULL;
 CREATE INDEX sales_deleted ON sales (user_id, synced_at) WHERE deleted_at IS NOT NULL;
 
 CREATE TABLE sale_lines (
@@ -144,7 +148,7 @@ CREATE TABLE stock_moves (
   synced_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX stock_moves_synced_at ON stock_moves (user_id, synced_at);
+CREATE INDEX stock_moves_synced_at ON stock_moves (user_id, synced_at) WHERE synced_at IS NOT NULL;
 
 CREATE TABLE expenses (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -162,7 +166,7 @@ CREATE TABLE expenses (
   synced_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, id)
 );
-CREATE INDEX expenses_synced_at ON expenses (user_id, synced_at);
+CREATE INDEX expenses_synced_at ON expenses (user_id, synced_at) WHERE synced_at IS NOT NULL;
 CREATE INDEX expenses_deleted ON expenses (user_id, synced_at) WHERE deleted_at IS NOT NULL;
 CREATE INDEX expenses_photo_id ON expenses (user_id, photo_id) WHERE photo_id IS NOT NULL;
 
@@ -175,7 +179,7 @@ CREATE TABLE tombstones (
   synced_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, id, record_type)
 );
-CREATE INDEX tombstones_synced_at ON tombstones (user_id, synced_at);
+CREATE INDEX tombstones_synced_at ON tombstones (user_id, synced_at) WHERE synced_at IS NOT NULL;
 
 CREATE TABLE photos (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -18,8 +18,9 @@ const (
 	maxCollectionLength = 60_000
 )
 
-// JavaScript strings can hold an unpaired surrogate. It becomes U+FFFD instead of failing the push.
-var decodeOptions = jsontext.AllowInvalidUTF8(true)
+// Neither an unpaired surrogate, which a JavaScript string can hold and which becomes U+FFFD, nor a
+// repeated field in one record should fail the whole push.
+var decodeOptions = json.JoinOptions(jsontext.AllowInvalidUTF8(true), jsontext.AllowDuplicateNames(true))
 
 // pushBody is contract.PushRequest with each record decoded on its own.
 type pushBody struct {

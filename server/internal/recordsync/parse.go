@@ -17,17 +17,12 @@ var (
 // Push is a request whose valid root records are ready to store.
 type Push struct {
 	user       contract.User
-	products   acceptedRecords[contract.Product]
-	events     acceptedRecords[contract.Event]
-	sales      acceptedRecords[*saleAggregate]
-	expenses   acceptedRecords[contract.Expense]
-	stockMoves acceptedRecords[contract.StockMove]
+	products   []contract.Product
+	events     []contract.Event
+	sales      []*saleAggregate
+	expenses   []contract.Expense
+	stockMoves []contract.StockMove
 	response   contract.PushResponse
-}
-
-type acceptedRecords[T any] struct {
-	records []T
-	ids     []uuid.UUID
 }
 
 // saleAggregate is a sale with the lines and moves that win or lose with it.
@@ -139,12 +134,11 @@ func (results *validationResults) reject(id string, err error) {
 }
 
 // filterAccepted returns the records that were not rejected, and lists their ids in the response.
-func filterAccepted[T any](results *validationResults, records []T, getID func(T) uuid.UUID) acceptedRecords[T] {
-	var accepted acceptedRecords[T]
+func filterAccepted[T any](results *validationResults, records []T, getID func(T) uuid.UUID) []T {
+	var accepted []T
 	for _, record := range records {
 		if id := getID(record); !results.rejectedIDs[id.String()] {
-			accepted.records = append(accepted.records, record)
-			accepted.ids = append(accepted.ids, id)
+			accepted = append(accepted, record)
 			results.response.AcceptedIds = append(results.response.AcceptedIds, id)
 		}
 	}

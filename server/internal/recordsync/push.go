@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -73,9 +74,7 @@ func lockStoredState(ctx context.Context, tx pgx.Tx, userID uuid.UUID, push *Pus
 	batch.Queue(lockUserSQL, userID).QueryRow(func(row pgx.Row) error {
 		return row.Scan(&stored.currency, &stored.userUpdatedAt, &stored.nextSyncedAt)
 	})
-	batch.Queue(selectVersionsSQL, userID,
-		push.products.ids, push.events.ids, push.sales.ids, push.expenses.ids, push.stockMoves.ids, push.response.AcceptedIds,
-	).Query(func(rows pgx.Rows) error {
+	batch.Queue(selectVersionsSQL, userID, push.response.AcceptedIds, push.listRecordTypes()).Query(func(rows pgx.Rows) error {
 		var key recordKey
 		var version storedVersion
 		_, err := pgx.ForEachRow(rows, []any{&key.recordType, &key.id, &version.updatedAt, &version.isTombstone}, func() error {
@@ -93,6 +92,17 @@ func lockStoredState(ctx context.Context, tx pgx.Tx, userID uuid.UUID, push *Pus
 		return nil, fmt.Errorf("read stored versions: %w", err)
 	}
 	return stored, nil
+}
+
+// listRecordTypes returns the type of each of the response's accepted ids, in the same order.
+func (push *Push) listRecordTypes() []string {
+	return slices.Concat(
+		slices.Repeat([]string{productType}, len(push.products)),
+		slices.Repeat([]string{eventType}, len(push.events)),
+		slices.Repeat([]string{saleType}, len(push.sales)),
+		slices.Repeat([]string{expenseType}, len(push.expenses)),
+		slices.Repeat([]string{stockMoveType}, len(push.stockMoves)),
+	)
 }
 
 func (stored *storedState) isUserOlderThan(user contract.User) bool {

@@ -33,14 +33,22 @@ func (columns *columnArrays) appendRow(values ...any) {
 	}
 }
 
+// toNullUUID avoids pgx's slow path for *uuid.UUID, which goes through text.
+func toNullUUID(id *uuid.UUID) uuid.NullUUID {
+	if id == nil {
+		return uuid.NullUUID{}
+	}
+	return uuid.NullUUID{UUID: *id, Valid: true}
+}
+
 func planWrites(userID uuid.UUID, stored *storedState, push *Push) *writePlan {
 	plan := &writePlan{userID: userID, stored: stored}
 	plan.queueUser(push.user)
-	plan.queueProducts(push.products.records)
-	plan.queueEvents(push.events.records)
-	plan.queueSales(push.sales.records)
-	plan.queueExpenses(push.expenses.records)
-	plan.queueStockMoves(push.stockMoves.records)
+	plan.queueProducts(push.products)
+	plan.queueEvents(push.events)
+	plan.queueSales(push.sales)
+	plan.queueExpenses(push.expenses)
+	plan.queueStockMoves(push.stockMoves)
 	plan.queueRows(deleteTombstonesSQL, plan.replacedTombstones)
 	plan.queueRows(resendTombstonesSQL, plan.resentTombstones)
 	if plan.hasChanges() {
@@ -99,7 +107,7 @@ func (plan *writePlan) queueProducts(products []contract.Product) {
 	for _, product := range products {
 		if plan.resolveConflict(productType, product.ID, product.UpdatedAt) {
 			rows.appendRow(product.ID, product.Name, product.PriceMinor, product.UnitCostMinor, product.LowStockAt,
-				product.Category, product.Active, product.Archived, product.TrackStock, product.IconName, product.PhotoID,
+				product.Category, product.Active, product.Archived, product.TrackStock, product.IconName, toNullUUID(product.PhotoID),
 				product.CreatedAt, product.UpdatedAt, product.DeletedAt, plan.allocateSyncedAt())
 		}
 	}
@@ -127,11 +135,11 @@ func (plan *writePlan) queueSales(sales []*saleAggregate) {
 		if _, isStored := plan.stored.versions[recordKey{saleType, sale.ID}]; isStored {
 			replacedIDs.appendRow(sale.ID)
 		}
-		saleRows.appendRow(sale.ID, sale.EventID, sale.SoldAt, sale.UtcOffsetMinutes, string(sale.Method),
+		saleRows.appendRow(sale.ID, toNullUUID(sale.EventID), sale.SoldAt, sale.UtcOffsetMinutes, string(sale.Method),
 			sale.CashMinor, sale.CardMinor, sale.DiscountMinor, sale.TotalMinor, sale.CardFeeMinor, len(sale.lines)+len(sale.moves),
 			sale.CreatedAt, sale.UpdatedAt, sale.DeletedAt, plan.allocateSyncedAt())
 		for _, line := range sale.lines {
-			lineRows.appendRow(sale.ID, line.ID, line.LineIndex, line.ProductID, line.Description,
+			lineRows.appendRow(sale.ID, line.ID, line.LineIndex, toNullUUID(line.ProductID), line.Description,
 				line.Qty, line.UnitPriceMinor, line.UnitCostMinor)
 		}
 		for _, move := range sale.moves {
@@ -148,8 +156,8 @@ func (plan *writePlan) queueExpenses(expenses []contract.Expense) {
 	var rows columnArrays
 	for _, expense := range expenses {
 		if plan.resolveConflict(expenseType, expense.ID, expense.UpdatedAt) {
-			rows.appendRow(expense.ID, expense.AmountMinor, string(expense.Category), expense.Date, expense.EventID,
-				expense.Note, expense.IncludedInUnitCost, expense.PhotoID,
+			rows.appendRow(expense.ID, expense.AmountMinor, string(expense.Category), expense.Date, toNullUUID(expense.EventID),
+				expense.Note, expense.IncludedInUnitCost, toNullUUID(expense.PhotoID),
 				expense.CreatedAt, expense.UpdatedAt, expense.DeletedAt, plan.allocateSyncedAt())
 		}
 	}
