@@ -8,13 +8,22 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime"
 	"syscall"
 
 	"awning/server/internal/apiserver"
 	"awning/server/internal/config"
 )
 
+// heapBallastBytes acts as a minimum heap size, which the Go runtime has no setting for. The live
+// heap is a few megabytes, so the collector would otherwise run several times per sync page and
+// double its CPU time. A higher GOGC would multiply the memory of idle sockets too.
+const heapBallastBytes = 32 << 20
+
 func main() {
+	heapBallast := make([]byte, heapBallastBytes)
+	defer runtime.KeepAlive(heapBallast)
+
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
 	if err := run(logger); err != nil {
 		logger.Error("api stopped", "error", err)
