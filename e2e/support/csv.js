@@ -1,0 +1,66 @@
+import {readFile} from 'node:fs/promises';
+import {getButton, openTab} from './app';
+import {expect} from './test';
+
+export async function openImport(page) {
+  await openTab(page, 'Settings');
+  await getButton(page, 'Import products').click();
+}
+
+export async function openExport(page) {
+  await openTab(page, 'Settings');
+  await getButton(page, 'Export for a spreadsheet').click();
+}
+
+/** @param {string|Buffer} contents */
+export async function chooseFile(page, contents, name = 'products.csv') {
+  const chooserEvent = page.waitForEvent('filechooser');
+  await page
+    .getByRole('button', {name: /^(Choose a.* file|Change file)$/})
+    .click();
+  const chooser = await chooserEvent;
+  await chooser.setFiles({
+    name,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(contents),
+  });
+}
+
+/** Opens a row such as "Price" on the Columns tab, and picks the option that starts with `option`. */
+export async function chooseOption(page, title, option) {
+  await page.getByRole('button', {name: new RegExp(`^${title} `)}).click();
+  await page.getByRole('radio', {name: new RegExp(`^${option}`)}).click();
+}
+
+/** @returns {Promise<Record<string, string>>} The text of each shared file, by name. */
+export async function shareFiles(page, fileCount) {
+  const downloads = [];
+  page.on('download', download => downloads.push(download));
+  await page.getByRole('button', {name: `Share ${fileCount} file`}).click();
+  await expect.poll(() => downloads.length).toBe(fileCount);
+  const textsByName = {};
+  for (const download of downloads) {
+    textsByName[download.suggestedFilename()] = await readFile(
+      await download.path(),
+      'utf8',
+    );
+  }
+  return textsByName;
+}
+
+/** Holds back a SQL statement that matches `pattern`, until the returned function is called. */
+export async function holdStatement(page, pattern) {
+  await page.evaluate(sqlPattern => {
+    const {postMessage} = Worker.prototype;
+    const release = new Promise(resolve => {
+      globalThis.releaseStatement = resolve;
+    });
+    Worker.prototype.postMessage = async function (request) {
+      if (sqlPattern.test(request.sql)) {
+        await release;
+      }
+      postMessage.call(this, request);
+    };
+  }, pattern);
+  return () => page.evaluate(() => globalThis.releaseStatement());
+}
