@@ -1,5 +1,12 @@
 import {randomBytes} from 'node:crypto';
-import {getButton, getField, getText, openTab, runQuery} from './app';
+import {
+  getButton,
+  getField,
+  getText,
+  openTab,
+  runQuery,
+  seedProduct,
+} from './app';
 import {API_URL, MAILBOX_URL, PREVIEW_URL} from './ports';
 import {expect} from './test';
 
@@ -67,9 +74,7 @@ export function waitForBackup(page) {
 export async function openSignedIn(page, email) {
   await page.goto('/');
   await submitSignIn(page, email);
-  await openTab(page, 'Settings');
   await waitForSyncStatus(page, 'Synced');
-  await openTab(page, 'Today');
 }
 
 /** Opens Sign-in on a phone that is past its first screen. */
@@ -131,4 +136,12 @@ export function seedSale(page, productId) {
     method: 'cash',
     lines: [{productId, qty: 1, unitPriceMinor: 800, unitCostMinor: 300}],
   });
+}
+
+/** Gives the account a sale in Swiss francs, which no test's locale uses. */
+export async function seedFrancAccount(page, email) {
+  await openSignedIn(page, email);
+  await runQuery(page, 'changeAccountCurrency', 'CHF');
+  await seedSale(page, await seedProduct(page));
+  await waitForBackup(page);
 }

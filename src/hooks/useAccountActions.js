@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../context/ConfirmContext';
 import {useSession} from '../context/SessionContext';
 import {useSnackbar} from '../context/SnackbarContext';
+import {AccountStatus} from '../services/account/AccountStatus';
 import {Outcome} from '../services/account/Outcome';
 import {useShowError} from './useErrorMessage';
 import {useOutcomeMessage} from './useOutcomeMessage';
@@ -81,7 +82,19 @@ export function useAccountActions() {
     });
   }
 
+  function showDeletionFailure(result) {
+    return confirm({
+      title: t('deleteFailed'),
+      message: getOutcomeMessage(result),
+      cancelLabel: null,
+    });
+  }
+
   async function deleteAccount() {
+    if (account.getState().status === AccountStatus.EXPIRED) {
+      await showDeletionFailure({outcome: Outcome.SESSION_EXPIRED});
+      return;
+    }
     const options =
       (await confirmStep('deleteAccount')) && (await chooseDeletionOptions());
     const result = options && (await runAction('deleteAccount', options));
@@ -89,11 +102,7 @@ export function useAccountActions() {
       return;
     }
     if (result.outcome !== Outcome.DONE) {
-      await confirm({
-        title: t('deleteFailed'),
-        message: getOutcomeMessage(result),
-        cancelLabel: null,
-      });
+      await showDeletionFailure(result);
     } else if (options.keepRecords) {
       showSnackbar({message: t('deleted')});
     }

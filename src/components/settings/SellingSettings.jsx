@@ -19,10 +19,7 @@ function describeCardFee(
   formatter,
   t,
 ) {
-  const number = String(cardFeeBasisPoints / 100).replace(
-    '.',
-    formatter.decimalSeparator,
-  );
+  const number = formatter.formatPercentInput(cardFeeBasisPoints);
   const parts = [
     cardFeeBasisPoints > 0 && t('percent', {number}),
     cardFeeFixedMinor > 0 && formatter.formatAmount(cardFeeFixedMinor),
