@@ -1,0 +1,21 @@
+import {searchCurrencies} from './currencySearch';
+
+function searchCodes(searchText) {
+  return searchCurrencies(searchText, 'USD').map(({code}) => code);
+}
+
+test('lists the selected currency first', () => {
+  expect(searchCodes('').slice(0, 2)).toEqual(['USD', 'AED']);
+});
+
+test('lists an exactly typed code before other matches', () => {
+  expect(searchCodes('mad')[0]).toBe('MAD');
+});
+
+test('finds a currency by country', () => {
+  expect(searchCodes('japan')).toEqual(['JPY']);
+});
+
+test('omits codes that are not currencies', () => {
+  expect(searchCodes('XAU')).toEqual([]);
+});
