@@ -34,3 +34,18 @@ export async function openStockCount(page) {
   await getButton(page, 'More options').click();
   await getButton(page, 'Count stock').click();
 }
+
+export async function openSetting(page, name) {
+  await openTab(page, 'Settings');
+  await page.getByRole('button', {name: new RegExp(`^${name}`)}).click();
+}
+
+/** Picks and confirms a currency on the Currency screen, and waits until that has closed. */
+export async function chooseCurrency(page, code) {
+  await page.getByRole('searchbox', {name: 'Search by currency'}).fill(code);
+  await page.getByRole('radio', {name: code}).click();
+  await getButton(page.getByRole('alertdialog'), 'Change currency').click();
+  await page
+    .getByPlaceholder('Search by currency')
+    .waitFor({state: 'detached'});
+}

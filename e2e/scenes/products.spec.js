@@ -1,0 +1,132 @@
+import {
+  failStatements,
+  getButton,
+  getChoice,
+  getField,
+  getText,
+  openApp,
+  openTab,
+} from '../support/app';
+import {
+  fillFields,
+  getProductButton,
+  openNewProduct,
+  openProduct,
+  openSetting,
+  openStockCount,
+} from '../support/products';
+import {test} from '../support/scene';
+
+function closeSheet(page) {
+  return getButton(page.getByRole('dialog'), 'Close').click({
+    position: {x: 8, y: 8},
+  });
+}
+
+test('product list', async ({demoPage: page, captureState}) => {
+  await openTab(page, 'Products');
+  await getProductButton(page, 'Honey jar').waitFor();
+  await captureState('products-list');
+
+  await getButton(page, 'More options').click();
+  await captureState('products-menu');
+  await closeSheet(page);
+
+  await page.getByRole('radio', {name: 'Needs restock'}).click();
+  await captureState('products-needs-restock');
+
+  await page.getByRole('button', {name: /^Restock Hot honey/}).click();
+  await getButton(page, '+10').click();
+  await captureState('products-restock-sheet');
+  await closeSheet(page);
+
+  await page.getByRole('searchbox').fill('zzz');
+  await captureState('products-no-match');
+});
+
+test('product edit', async ({demoPage: page, captureState}) => {
+  await openProduct(page, 'Honey jar');
+  await getField(page, 'Name').waitFor();
+  await captureState('products-edit');
+
+  await getButton(page, 'Icon').click();
+  await captureState('products-icons');
+  await closeSheet(page);
+
+  await getButton(page, 'History').click();
+  await getText(page, 'Sold').first().waitFor();
+  await captureState('products-history');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Delete product').click();
+  await captureState('products-archive-dialog');
+  await getButton(page, 'Archive').click();
+  await getChoice(page, 'Archived').click();
+  await captureState('products-archived');
+});
+
+test('first product', async ({page, captureState}) => {
+  await openApp(page);
+  await openTab(page, 'Products');
+  await getButton(page, 'New product').waitFor();
+  await captureState('products-empty');
+
+  await openNewProduct(page);
+  await captureState('products-new');
+
+  await getButton(page, 'Change currency').click();
+  await captureState('products-currency');
+  await page.getByRole('searchbox').fill('swiss');
+  await page.getByRole('radio', {name: 'CHF'}).click();
+  await captureState('products-currency-dialog');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Back').click();
+
+  await fillFields(page, {Price: 'abc', 'In stock': '-1'});
+  await getButton(page, 'Save product').click();
+  await captureState('products-invalid');
+
+  await fillFields(page, {
+    Name: 'Jam',
+    Price: '2',
+    'Unit cost': '3',
+    'In stock': '1',
+  });
+  await failStatements(page, /INTO products/);
+  await getButton(page, 'Save product').click();
+  await captureState('products-save-failed');
+});
+
+test('stock count', async ({demoPage: page, captureState}) => {
+  await openStockCount(page);
+  await page.getByRole('textbox', {name: 'Counted Cookies'}).fill('19');
+  const giftBoxField = page.getByRole('textbox', {name: 'Counted Gift box'});
+  const saveButton = page.getByRole('button', {name: /^Save \d/});
+  await giftBoxField.fill('x');
+  await saveButton.click();
+  await captureState('products-count');
+
+  await giftBoxField.fill('7');
+  await saveButton.click();
+  await getButton(page, 'Save stock count').waitFor();
+  await captureState('products-count-shortage');
+});
+
+test('card fee and locked currency', async ({demoPage: page, captureState}) => {
+  await openSetting(page, 'Card fee');
+  await getField(page, 'Percentage').waitFor();
+  await captureState('products-card-fee');
+  await getButton(page, 'Back').click();
+
+  await openSetting(page, 'Currency');
+  await captureState('products-currency-locked');
+});
+
+test('product load error', async ({page, captureState}) => {
+  await openApp(page);
+  await failStatements(page, /LEFT JOIN product_stock/);
+  await page.reload();
+  await openTab(page, 'Products');
+  await getButton(page, 'Try again').waitFor();
+  await captureState('products-error');
+});
