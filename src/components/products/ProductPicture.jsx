@@ -3,6 +3,7 @@ import {useTheme} from 'react-native-paper';
 import {getInitials} from '../../domain/text';
 import Icon from '../common/Icon';
 import Text from '../common/Text';
+import Thumbnail from '../photos/Thumbnail';
 
 function getTint(id, tints) {
   const hash = Array.from(id ?? '').reduce(
@@ -13,7 +14,8 @@ function getTint(id, tints) {
 }
 
 /**
- * A product's icon or initials on its tint: a rounded square of `size`, unless `style` reshapes it.
+ * A product's photo, else its icon, else its initials: a rounded square of `size`, unless `style`
+ * reshapes it.
  *
  * @param {{product: {id?: string, name: string, iconName?: string, photoId?: string}}} props
  */
@@ -32,16 +34,18 @@ export default function ProductPicture({product, size = 44, style}) {
         },
         style,
       ]}>
-      {product.iconName ? (
-        <Icon name={product.iconName} size={size * 0.54} />
-      ) : (
-        <Text
-          variant="title"
-          allowFontScaling={false}
-          style={{fontSize: size * 0.36, lineHeight: size * 0.5}}>
-          {getInitials(product.name)}
-        </Text>
-      )}
+      <Thumbnail photoId={product.photoId}>
+        {product.iconName ? (
+          <Icon name={product.iconName} size={size * 0.54} />
+        ) : (
+          <Text
+            variant="title"
+            allowFontScaling={false}
+            style={{fontSize: size * 0.36, lineHeight: size * 0.5}}>
+            {getInitials(product.name)}
+          </Text>
+        )}
+      </Thumbnail>
     </View>
   );
 }
