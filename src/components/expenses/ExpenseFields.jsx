@@ -16,6 +16,7 @@ import DateField from '../forms/DateField';
 import PickerField from '../forms/PickerField';
 import SwitchField from '../forms/SwitchField';
 import TextField from '../forms/TextField';
+import ReceiptPhotoField from '../photos/ReceiptPhotoField';
 import {CATEGORY_ICONS} from './categoryIcons';
 
 function BoothFeeDate({eventId}) {
@@ -124,6 +125,7 @@ export default function ExpenseFields({isLocked, onOpenBoothFee}) {
         onSelect={eventId => handleSelect('eventId', eventId)}
       />
       <TextField name="note" label={t('form.note')} isLast />
+      <ReceiptPhotoField />
     </>
   );
 }

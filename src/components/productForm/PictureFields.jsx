@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Button from '../common/Button';
+import ProductPhotoField from '../photos/ProductPhotoField';
 import ProductPicture from '../products/ProductPicture';
 import IconSheet from './IconSheet';
 
@@ -17,15 +18,17 @@ export default function PictureFields({productId}) {
 
   return (
     <View style={styles.row}>
-      <ProductPicture
-        size={72}
-        product={{
-          id: productId,
-          name,
-          iconName: iconName ?? (name.trim() ? null : PLACEHOLDER_ICON),
-          photoId,
-        }}
-      />
+      <ProductPhotoField>
+        <ProductPicture
+          size={72}
+          product={{
+            id: productId,
+            name,
+            iconName: iconName ?? (name.trim() ? null : PLACEHOLDER_ICON),
+            photoId,
+          }}
+        />
+      </ProductPhotoField>
       <Button
         variant="outline"
         isCompact

@@ -11,6 +11,7 @@ import Icon from '../common/Icon';
 import Notice from '../common/Notice';
 import ProgressBar from '../common/ProgressBar';
 import Text from '../common/Text';
+import PhotoSyncNotice from '../photos/PhotoSyncNotice';
 
 const IDLE_DETAIL_KEYS = {
   [SyncStatus.SYNCED]: 'upToDate',
@@ -78,6 +79,7 @@ export default function SyncStatusRow({onSignIn}) {
           })}
         />
       )}
+      <PhotoSyncNotice />
     </View>
   );
 }
