@@ -1,17 +1,22 @@
 const {existsSync} = require('node:fs');
 const path = require('node:path');
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is first because it opens a page several times faster.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** The browser named by CHROMIUM_PATH, or the first one on PATH. */
 function findChromium() {
+  const directories = process.env.PATH.split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    process.env.PATH.split(path.delimiter)
-      .flatMap(directory =>
-        EXECUTABLE_NAMES.map(name => path.join(directory, name)),
-      )
-      .find(existsSync);
+    EXECUTABLE_NAMES.flatMap(name =>
+      directories.map(directory => path.join(directory, name)),
+    ).find(existsSync);
   if (!executablePath) {
     throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
   }
