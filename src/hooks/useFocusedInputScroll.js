@@ -12,7 +12,6 @@ const SPACE_BELOW_INPUT = 32;
 export function useFocusedInputScroll() {
   const navigation = useNavigation();
   const scrollViewRef = useRef(null);
-  const contentRef = useRef(null);
   const offsetRef = useRef(0);
 
   function handleLayout({nativeEvent: {layout}}) {
@@ -21,7 +20,7 @@ export function useFocusedInputScroll() {
       return;
     }
     input.measureLayout(
-      contentRef.current,
+      scrollViewRef.current.getInnerViewRef(),
       (left, top, width, height) => {
         const offset = top + height + SPACE_BELOW_INPUT - layout.height;
         if (offset > offsetRef.current) {
@@ -39,7 +38,6 @@ export function useFocusedInputScroll() {
 
   return {
     ref: scrollViewRef,
-    innerViewRef: contentRef,
     onLayout: handleLayout,
     onScroll: handleScroll,
     scrollEventThrottle: 100,
