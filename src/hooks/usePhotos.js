@@ -32,13 +32,15 @@ export function useAddPhoto(kind, onAdded) {
     } else if (source === 'camera' && !photoPicker.reportsCameraDenial) {
       showSnackbar({
         message: t('cameraHint'),
-        action: {label: t('openSettings'), onPress: photoPicker.openSettings},
+        action: {
+          label: t('howToAllow'),
+          onPress: () => explainFailure('permissionDenied'),
+        },
       });
     }
   }
 
-  async function explainError(error) {
-    const code = error instanceof PhotoError ? error.code : 'pickFailed';
+  async function explainFailure(code) {
     const dialog = {
       title: t(`errors.${code}.title`),
       message: t(`errors.${code}.message`),
@@ -53,6 +55,7 @@ export function useAddPhoto(kind, onAdded) {
   return useMutation({
     mutationFn: source => photos.addPhoto(source, kind),
     onSuccess: handleSuccess,
-    onError: explainError,
+    onError: error =>
+      explainFailure(error instanceof PhotoError ? error.code : 'pickFailed'),
   });
 }
