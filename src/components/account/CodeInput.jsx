@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   // iOS sends no touches to a view with an opacity under 0.01, and paste needs a long press.
-  input: {position: 'absolute', inset: 0, opacity: 0.011},
+  input: {position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent'},
   error: {flexDirection: 'row', alignItems: 'center', gap: 6},
   errorText: {flex: 1},
 });
