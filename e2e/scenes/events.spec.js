@@ -111,16 +111,16 @@ test('first event', async ({page, captureState}) => {
 
 test('event failures', async ({page, captureState}) => {
   await openApp(page);
-  await openTab(page, 'Events');
-  await getButton(page, 'New event').click();
-  await getField(page, 'Name').fill('Harvest Fair');
-  await failStatements(page, /INTO events|status = 'ended'/);
-  await getButton(page, 'Save event').click();
-  await expect(page.getByRole('alert')).toBeVisible();
-  await captureState('event-save-failed');
-
-  await openApp(page);
+  await failStatements(page, /status = 'ended'/);
   await openTab(page, 'Events');
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureState('events-error');
+
+  await failStatements(page, /INTO events/);
+  await getButton(page, 'Try again').click();
+  await getButton(page, 'New event').click();
+  await getField(page, 'Name').fill('Harvest Fair');
+  await getButton(page, 'Save event').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureState('event-save-failed');
 });

@@ -56,7 +56,7 @@ test('first expense', async ({page, captureState}) => {
 
   await getField(page, 'Amount').fill('12');
   await getButton(page, 'Save expense').click();
-  await getChoice(page, 'Booth fee').click();
+  await getChoice(page, 'Card fees').click();
   await expect(getText(page, 'Nothing in this category')).toBeVisible();
   await captureState('expenses-no-match');
 });
