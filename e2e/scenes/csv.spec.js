@@ -41,6 +41,7 @@ test('import', async ({page, captureState}) => {
   await getButton(page, 'Add 5 products').click();
   await captureState('import-adding');
   await releaseStatement();
+  await expect(getText(page, 'Added 5 products')).toBeVisible();
 
   await openImport(page);
   await chooseFile(page, CATALOG.split('\n').slice(0, 3).join('\n'));

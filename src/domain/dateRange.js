@@ -30,10 +30,6 @@ const RANGE_PRESETS = {
     const year = Number(today.slice(0, 4)) - 1;
     return {startDate: `${year}-01-01`, endDate: `${year}-12-31`};
   },
-  lastMonth: today => {
-    const endDate = addCalendarDays(`${today.slice(0, 7)}-01`, -1);
-    return {startDate: `${endDate.slice(0, 7)}-01`, endDate};
-  },
 };
 
 /**

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../context/FormatterContext';
 import {isOnSale} from '../../domain/product';
-import ListRow from '../common/ListRow';
 import Text from '../common/Text';
 
-/** A product that the import would add. */
+/** A product that the import would add. The name is never truncated, as it ends in the variant. */
 export default function CandidateRow({product}) {
   const {t} = useTranslation('csv', {keyPrefix: 'import.candidate'});
   const {formatAmount, formatInteger} = useFormatter();
@@ -18,12 +18,22 @@ export default function CandidateRow({product}) {
     product.category,
   ];
   return (
-    <ListRow
-      title={product.name}
-      subtitle={details.filter(Boolean).join(' · ')}
-      right={
+    <View accessible style={styles.row}>
+      <View style={styles.heading}>
+        <Text variant="bodyStrong" style={styles.name}>
+          {product.name}
+        </Text>
         <Text variant="bodyStrong">{formatAmount(product.priceMinor)}</Text>
-      }
-    />
+      </View>
+      <Text variant="caption" color="textSecondary">
+        {details.filter(Boolean).join(' · ')}
+      </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {paddingHorizontal: 16, paddingVertical: 10},
+  heading: {flexDirection: 'row', gap: 12},
+  name: {flex: 1},
+});

@@ -6,7 +6,7 @@ import Chip from '../common/Chip';
 import ChipRow from '../common/ChipRow';
 import CustomRangeSheet from '../reports/CustomRangeSheet';
 
-const PRESETS = ['thisYear', 'lastYear', 'lastMonth'];
+const PRESETS = ['thisYear', 'lastYear'];
 
 /** @param {{selection: {preset: string|null, range: object}}} props `preset` is null for a custom range. */
 export default function ExportRangePicker({selection, onChange}) {

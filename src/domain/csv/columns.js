@@ -64,6 +64,12 @@ function findIndexes(headerKeys, aliasKey) {
   return headerKeys.flatMap((key, index) => (isMatch(key) ? [index] : []));
 }
 
+/** Beside a plain "Price", a "Price (old)" is something else rather than another location. */
+function preferPlainHeaders(headers, indexes) {
+  const plainIndexes = indexes.filter(index => !/[([]/.test(headers[index]));
+  return plainIndexes.length > 0 ? plainIndexes : indexes;
+}
+
 /** @returns {Columns} */
 export function detectColumns(headers) {
   const headerKeys = headers.map(getHeaderKey);
@@ -71,7 +77,10 @@ export function detectColumns(headers) {
     ALIAS_KEYS.map(([field, aliasKeys]) => [
       field,
       aliasKeys
-        .map(aliasKey => findIndexes(headerKeys, aliasKey))
+        .map(aliasKey => {
+          const indexes = findIndexes(headerKeys, aliasKey);
+          return aliasKey.endsWith('*') ? indexes : preferPlainHeaders(headers, indexes);
+        })
         .find(indexes => indexes.length > 0) ?? [],
     ]),
   );

@@ -83,6 +83,12 @@ describe('formats', () => {
   });
 });
 
+test('prefers a plain header to one with a note in brackets', async () => {
+  const lines = ['Name,Price (old),Price,Stock,Stock (min)', 'Jam,5,6,10,2'];
+
+  expect(await listFields(lines, ['priceMinor', 'stock'])).toEqual([[600, 10]]);
+});
+
 describe('names', () => {
   test('shortens the item and keeps the variant', async () => {
     const lines = ['Name,Variant,Price', `${'🍯'.repeat(70)},Large,8`];
