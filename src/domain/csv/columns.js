@@ -79,7 +79,9 @@ export function detectColumns(headers) {
       aliasKeys
         .map(aliasKey => {
           const indexes = findIndexes(headerKeys, aliasKey);
-          return aliasKey.endsWith('*') ? indexes : preferPlainHeaders(headers, indexes);
+          return aliasKey.endsWith('*')
+            ? indexes
+            : preferPlainHeaders(headers, indexes);
         })
         .find(indexes => indexes.length > 0) ?? [],
     ]),
