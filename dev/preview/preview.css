@@ -124,3 +124,8 @@ dialog button {
 [role='dialog'] > div {
   overflow: clip !important;
 }
+
+/* A phone detaches a tab in the background. In a browser its controls would still take focus. */
+[aria-hidden='true'] :is(a, button, input, textarea, [tabindex]) {
+  visibility: hidden;
+}
