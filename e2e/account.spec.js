@@ -104,6 +104,20 @@ test('keeps the phone’s records with "Delete account only"', async ({page}) =>
   await expect(getFigure(page, 'Revenue $8.00')).toBeVisible();
 });
 
+test('does not let a double tap answer both deletion questions', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await openSignedIn(page, createEmail());
+  await startAction(page, 'Delete account and cloud data');
+  await getDialog(page, 'Delete your account?').waitFor();
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await answerDialog(page, 'Continue');
+
+  await expect(getButton(page, 'Delete everything')).toBeDisabled();
+});
+
 test('erases a phone that has no account', async ({page}) => {
   await openApp(page);
   await seedSale(page, await seedProduct(page));
@@ -127,6 +141,19 @@ test.describe('after a 401', () => {
     await waitForSyncStatus(page, 'Not synced — sign in again');
     await page.clock.fastForward(60_000);
     await getButton(page, 'Cash').click();
+    await expect(getSignInHeading(page)).toBeVisible();
+  });
+
+  test('opens Sign-in only once a form is closed', async ({page}) => {
+    await page.clock.install();
+    await openSignedIn(page, createEmail());
+    await getButton(page, 'New product').click();
+
+    await expireSession(page);
+
+    await page.clock.fastForward(60_000);
+    await expect(getSignInHeading(page)).toBeHidden();
+    await page.getByRole('button', {name: /^(Back|Close)$/}).click();
     await expect(getSignInHeading(page)).toBeVisible();
   });
 

@@ -49,6 +49,7 @@ export function useAccountActions() {
       title: t('unsynced.title', {count}),
       message: t('unsynced.signOutMessage', {count}),
       confirmLabel: t('unsynced.signOut'),
+      isFollowUp: true,
       cancelLabel: t('unsynced.cancel', {count}),
       isDestructive: true,
     });
@@ -71,6 +72,7 @@ export function useAccountActions() {
     return confirm({
       title: t('deleteChoice.title'),
       message: t('deleteChoice.message'),
+      isFollowUp: true,
       choices: [
         {label: t('deleteChoice.keep'), value: {keepRecords: true}},
         {

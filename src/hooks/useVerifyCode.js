@@ -23,6 +23,7 @@ export function useVerifyCode(email) {
       message,
       confirmLabel: t('eraseAndSignIn'),
       isDestructive: true,
+      isFollowUp: true,
     });
     return isConfirmed ? account.eraseAndSignIn(unsyncedCount) : cancelSignIn();
   }
