@@ -65,8 +65,8 @@ export async function pickDateTime(page, text) {
   await getButton(page, 'Set').click();
 }
 
-function installStatementFault(pattern) {
-  globalThis.failingSqlPattern = pattern;
+function installStatementFault({source, flags}) {
+  globalThis.failingSqlPattern = new RegExp(source, flags);
   const {postMessage} = Worker.prototype;
   Worker.prototype.postMessage = function (request) {
     const isFailing = globalThis.failingSqlPattern?.test(request.sql);
@@ -79,8 +79,10 @@ function installStatementFault(pattern) {
 
 /** Makes SQLite reject the statements that match `pattern`, in this page and after a reload. */
 export async function failStatements(page, pattern) {
-  await page.addInitScript(installStatementFault, pattern);
-  await page.evaluate(installStatementFault, pattern);
+  // addInitScript passes its argument as JSON, which has no regular expressions.
+  const {source, flags} = pattern;
+  await page.addInitScript(installStatementFault, {source, flags});
+  await page.evaluate(installStatementFault, {source, flags});
 }
 
 export function stopFailingStatements(page) {
