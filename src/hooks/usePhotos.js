@@ -32,6 +32,7 @@ export function useAddPhoto(kind, onAdded) {
     } else if (source === 'camera' && !photoPicker.reportsCameraDenial) {
       showSnackbar({
         message: t('cameraHint'),
+        isError: true,
         action: {
           label: t('howToAllow'),
           onPress: () => explainFailure('permissionDenied'),
@@ -55,7 +56,9 @@ export function useAddPhoto(kind, onAdded) {
   return useMutation({
     mutationFn: source => photos.addPhoto(source, kind),
     onSuccess: handleSuccess,
-    onError: error =>
-      explainFailure(error instanceof PhotoError ? error.code : 'pickFailed'),
+    // Returning the promise would keep the button busy until the dialog closes.
+    onError: error => {
+      explainFailure(error instanceof PhotoError ? error.code : 'pickFailed');
+    },
   });
 }
