@@ -170,3 +170,12 @@ test('opens a day’s totals and expenses from its row', async ({page}) => {
   await expect(getFigure(page, 'Profit $11.50')).toBeVisible();
   await expect(getText(page, 'Parking')).toBeVisible();
 });
+
+test('opens Export with the chosen range', async ({page}) => {
+  await openJuneReport(page);
+
+  await getButton(page, 'Export this range').click();
+
+  await expect(getButton(page, 'Back')).toBeVisible();
+  await expect(getText(page, /Jun 1, 2025 – Jun 30, 2025/)).toBeVisible();
+});

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Button from '../components/common/Button';
+import Card from '../components/common/Card';
 import CardList from '../components/common/CardList';
 import EmptyState from '../components/common/EmptyState';
 import QueryState from '../components/common/QueryState';
@@ -9,9 +10,9 @@ import Screen from '../components/common/Screen';
 import ScreenBody from '../components/common/ScreenBody';
 import ScreenFooter from '../components/common/ScreenFooter';
 import SegmentedControl from '../components/common/SegmentedControl';
+import TotalsFigures from '../components/common/TotalsFigures';
 import CardFeesRow from '../components/expenses/CardFeesRow';
 import ExpenseRow from '../components/expenses/ExpenseRow';
-import DayTotalsCard from '../components/reports/DayTotalsCard';
 import SaleRow from '../components/sales/SaleRow';
 import {useFormatter} from '../context/FormatterContext';
 import {useDayExpenses} from '../hooks/useExpenses';
@@ -22,7 +23,7 @@ import {ROUTES} from '../navigation/routes';
 const EMPTY_ICONS = {sales: 'receipt-text-outline', expenses: 'wallet-outline'};
 
 function DayRecords({totals, sales, expenses, onSalesEndReached}) {
-  const {t} = useTranslation('reports', {keyPrefix: 'day'});
+  const {t} = useTranslation('reports');
   const [tab, setTab] = useState(totals.saleCount > 0 ? 'sales' : 'expenses');
   const cardFees = {id: 'cardFees', amountMinor: totals.cardFeeMinor};
   const expenseRows =
@@ -47,14 +48,31 @@ function DayRecords({totals, sales, expenses, onSalesEndReached}) {
       onEndReached={showsSales ? onSalesEndReached : undefined}
       ListHeaderComponent={
         <View style={styles.header}>
-          <DayTotalsCard totals={totals} />
+          <Card>
+            <TotalsFigures
+              totals={totals}
+              extraAmounts={[
+                {
+                  label: t('common:methods.cash'),
+                  amountMinor: totals.cashMinor,
+                },
+                {
+                  label: t('common:methods.card'),
+                  amountMinor: totals.cardMinor,
+                },
+              ]}
+            />
+          </Card>
           <SegmentedControl
-            label={t('show')}
+            label={t('day.show')}
             options={[
-              {value: 'sales', label: t('sales', {count: totals.saleCount})},
+              {
+                value: 'sales',
+                label: t('day.sales', {count: totals.saleCount}),
+              },
               {
                 value: 'expenses',
-                label: t('expenses', {count: expenseRows.length}),
+                label: t('day.expenses', {count: expenseRows.length}),
               },
             ]}
             value={tab}
@@ -66,7 +84,7 @@ function DayRecords({totals, sales, expenses, onSalesEndReached}) {
         <EmptyState
           isInline
           icon={EMPTY_ICONS[tab]}
-          title={t(`empty.${tab}`)}
+          title={t(`day.empty.${tab}`)}
         />
       }
     />
