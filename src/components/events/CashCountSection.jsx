@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useFormatter} from '../../context/FormatterContext';
 import {calculateCashCount} from '../../domain/eventResults';
 import {ROUTES} from '../../navigation/routes';
@@ -33,7 +34,10 @@ export default function CashCountSection({event}) {
           subtitle={t('expectedAmount', {amount: formatAmount(expectedMinor)})}
           right={
             isCounted && (
-              <CashDifferenceBadge differenceMinor={differenceMinor} />
+              <CashDifferenceBadge
+                differenceMinor={differenceMinor}
+                style={styles.badge}
+              />
             )
           }
           onPress={() =>
@@ -47,3 +51,7 @@ export default function CashCountSection({event}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: {maxWidth: '50%'},
+});
