@@ -1,24 +1,15 @@
-/** Immutable state with the `getState` and `subscribe` that `useSyncExternalStore` takes. */
+import {createStore} from './createStore';
+
+/** A store whose `setState` merges fields, and notifies the listeners only if one differs. */
 export function createObjectStore(initialState) {
-  const listeners = new Set();
-  let state = initialState;
+  const store = createStore(initialState);
 
-  function getState() {
-    return state;
-  }
-
-  /** Merges `changes`, and notifies the listeners if a field differs. */
   function setState(changes) {
+    const state = store.getState();
     if (Object.keys(changes).some(field => changes[field] !== state[field])) {
-      state = {...state, ...changes};
-      listeners.forEach(listener => listener());
+      store.setState({...state, ...changes});
     }
   }
 
-  function subscribe(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  }
-
-  return {getState, setState, subscribe};
+  return {...store, setState};
 }
