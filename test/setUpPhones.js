@@ -1,9 +1,12 @@
+import {createSaleTime} from '../src/domain/dates';
 import {selectRecords} from '../src/queries/records';
 import {createSale} from '../src/queries/sales';
 import {SALES} from '../src/queries/tables';
 import {createMemoryServer} from './createMemoryServer';
 import {createTestPhone} from './createTestPhone';
 import {addProduct, buildLine} from './factories';
+
+const HOUR_MS = 3_600_000;
 
 /**
  * Gives each test of a file a new in-memory server, and stops its phones afterwards.
@@ -61,7 +64,7 @@ export async function addPhonePair(fixture, email) {
   return {first, second, product};
 }
 
-/** Saves `count` sales of one unit in one transaction. */
+/** Saves `count` sales, an hour apart, in one transaction. */
 export function addSales(
   {database},
   product,
@@ -70,7 +73,8 @@ export function addSales(
 ) {
   return database.write(async connection => {
     for (let index = 0; index < count; index += 1) {
-      await createSale(connection, {lines, method: 'cash'});
+      const saleTime = createSaleTime(connection.getTime() - index * HOUR_MS);
+      await createSale(connection, {lines, method: 'cash', saleTime});
     }
   });
 }
