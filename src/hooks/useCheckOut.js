@@ -12,7 +12,7 @@ export function useCheckOut() {
   const {formatAmount} = useFormatter();
   const {showSnackbar} = useSnackbar();
   const showError = useShowError();
-  const {checkOut, undoCheckOut} = useCart();
+  const {getState, checkOut, undoCheckOut} = useCart();
 
   return async function checkOutWithUndo(draft) {
     const result = await checkOut(draft);
@@ -20,6 +20,11 @@ export function useCheckOut() {
       return;
     }
     haptics.playSuccess();
+    // A tile tapped during the write has started the next sale. The snackbar would push its cart
+    // bar up, and put Undo where Charge was.
+    if (getState().lines.length > 0) {
+      return;
+    }
     showSnackbar({
       message: t(`saved.${result.sale.method}`, {
         amount: formatAmount(result.sale.totalMinor),
