@@ -26,7 +26,7 @@ import PriceSheet from './PriceSheet';
 export default function LinesEditor({productsById, savedLines}) {
   const {t} = useTranslation('selling');
   const {formatAmount, formatPercentInput} = useFormatter();
-  const {values, errors, setFieldValue} = useFormikContext();
+  const {values, setFieldValue} = useFormikContext();
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
 
@@ -79,11 +79,11 @@ export default function LinesEditor({productsById, savedLines}) {
           onPress={() => setSheet({type: 'discount'})}
         />
       </RowCard>
-      {errors.discount && (
+      {totalMinor < 0 && (
         <Notice
           tone="negative"
           icon="alert-circle-outline"
-          message={errors.discount}
+          message={t('errors:discountRange')}
         />
       )}
       {shortages.length > 0 && (

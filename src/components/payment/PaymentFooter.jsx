@@ -15,11 +15,10 @@ export default function PaymentFooter() {
   const {values, errors} = useFormikContext();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isShortWindow = useIsShortWindow();
-  const totalMinor = Math.max(calculateCartTotals(values).totalMinor, 0);
+  const {totalMinor} = calculateCartTotals(values);
   // With no cash part yet the button stays enabled, so that pressing it shows what is missing.
-  const hasVisibleError = Boolean(
-    errors.discount || (errors.cashPart && values.cashPart !== ''),
-  );
+  const hasVisibleError =
+    totalMinor < 0 || (Boolean(errors.cashPart) && values.cashPart !== '');
 
   return (
     <ScreenFooter>
@@ -27,7 +26,9 @@ export default function PaymentFooter() {
         <CardPartRow variant="title" />
       )}
       <SubmitButton
-        label={t('payment.save', {amount: formatAmount(totalMinor)})}
+        label={t('payment.save', {
+          amount: formatAmount(Math.max(totalMinor, 0)),
+        })}
         disabled={hasVisibleError}
       />
     </ScreenFooter>

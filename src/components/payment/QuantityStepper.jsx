@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {MAX_LINE_QUANTITY} from '../../domain/limits';
-import {RADII} from '../../theme/tokens';
+import {RADII, TOUCH_TARGET_SIZE} from '../../theme/tokens';
 import IconButton from '../common/IconButton';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
@@ -48,5 +48,5 @@ export default function QuantityStepper({
 
 const styles = StyleSheet.create({
   stepper: {flexDirection: 'row', borderRadius: RADII.field},
-  quantity: {minWidth: 28, justifyContent: 'center'},
+  quantity: {minWidth: TOUCH_TARGET_SIZE, justifyContent: 'center'},
 });
