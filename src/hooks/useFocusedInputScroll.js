@@ -8,10 +8,12 @@ const SPACE_BELOW_INPUT = 32;
 /**
  * Props for a ScrollView that keep its focused input in view when the keyboard shrinks it. iOS
  * scrolls only at the moment of focus, which is before that.
+ *
+ * @param {(instance: object) => object} [getScrollView] For a list: returns its ScrollView.
  */
-export function useFocusedInputScroll() {
+export function useFocusedInputScroll(getScrollView = instance => instance) {
   const navigation = useNavigation();
-  const scrollViewRef = useRef(null);
+  const ref = useRef(null);
   const offsetRef = useRef(0);
 
   function handleLayout({nativeEvent: {layout}}) {
@@ -19,12 +21,13 @@ export function useFocusedInputScroll() {
     if (!input || !navigation.isFocused()) {
       return;
     }
+    const scrollView = getScrollView(ref.current);
     input.measureLayout(
-      scrollViewRef.current.getInnerViewRef(),
+      scrollView.getInnerViewRef(),
       (left, top, width, height) => {
         const offset = top + height + SPACE_BELOW_INPUT - layout.height;
         if (offset > offsetRef.current) {
-          scrollViewRef.current?.scrollTo({y: offset, animated: false});
+          scrollView.scrollTo({y: offset, animated: false});
         }
       },
       // The input is in a sheet, outside this scroll view.
@@ -37,9 +40,9 @@ export function useFocusedInputScroll() {
   }
 
   return {
-    ref: scrollViewRef,
+    ref,
     onLayout: handleLayout,
     onScroll: handleScroll,
-    scrollEventThrottle: 100,
+    scrollEventThrottle: 16,
   };
 }

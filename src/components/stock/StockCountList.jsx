@@ -2,6 +2,7 @@ import {useFormikContext} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
+import {useFocusedInputScroll} from '../../hooks/useFocusedInputScroll';
 import CardList from '../common/CardList';
 import Text from '../common/Text';
 import StockCountRow from './StockCountRow';
@@ -11,6 +12,7 @@ export default function StockCountList({products}) {
   const {t} = useTranslation('products', {keyPrefix: 'count'});
   const {values, errors, setFieldValue} = useFormikContext();
   const [inputsById] = useState(() => new Map());
+  const scrollProps = useFocusedInputScroll(list => list.getNativeScrollRef());
 
   function registerInput(id, input) {
     inputsById.set(id, input);
@@ -43,6 +45,7 @@ export default function StockCountList({products}) {
 
   return (
     <CardList
+      {...scrollProps}
       items={products}
       renderRow={renderRow}
       ListHeaderComponent={
