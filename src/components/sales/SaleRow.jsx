@@ -18,7 +18,7 @@ export default function SaleRow({sale}) {
       title={summarizeLines(sale.lines, t)}
       subtitle={`${formatSaleTime(sale)} · ${t(`common:methods.${sale.method}`)}`}
       right={<Amount amountMinor={sale.totalMinor} />}
-      onPress={() => navigation.push(ROUTES.saleDetail, {saleId: sale.id})}
+      onPress={() => navigation.navigate(ROUTES.saleDetail, {saleId: sale.id})}
     />
   );
 }
