@@ -18,7 +18,8 @@ import {
   openTab,
   seedProduct,
 } from './support/app';
-import {addToCart, getCart, getTile} from './support/selling';
+import {getProductButton} from './support/products';
+import {addToCart, getCart} from './support/selling';
 import {expect, test} from './support/test';
 
 /** @returns {Promise<string>} The address of an account with one synced sale of $8.00. */
@@ -79,7 +80,7 @@ test('keeps unsynced changes when the vendor declines to lose them', async ({
   await answerDialog(page, 'Keep my changes');
 
   await openTab(page, 'Today');
-  await expect(getTile(page, 'Honey jar')).toBeVisible();
+  await expect(getProductButton(page, 'Honey jar')).toBeVisible();
 });
 
 test('deletes the cloud records and the phone’s with "Delete everything"', async ({

@@ -1,4 +1,5 @@
 import {
+  disableSnackbarTimeout,
   getButton,
   getChoice,
   getField,
@@ -8,10 +9,16 @@ import {
   runQuery,
   seedProduct,
 } from './support/app';
-import {addToCart, getSaveSaleButton, openPayment} from './support/selling';
+import {
+  addToCart,
+  getSaveSaleButton,
+  openPayment,
+  setCartQuantity,
+} from './support/selling';
 import {expect, test} from './support/test';
 
 test.beforeEach(async ({page}) => {
+  await disableSnackbarTimeout(page);
   await openApp(page);
   await seedProduct(page, {name: 'Gift box', priceMinor: 1000});
   await addToCart(page, 'Gift box', 2);
@@ -117,4 +124,19 @@ test('keeps a discount in the cart when Payment is closed', async ({page}) => {
   await getButton(page, 'Close').click();
 
   await expect(getButton(page, 'Charge $17.00')).toBeVisible();
+});
+
+test('explains a discount that exceeds a cart reduced on Today', async ({
+  page,
+}) => {
+  await applyDiscount(page, {kind: 'Amount', label: 'Amount off', text: '15'});
+  await expect(getFigure(page, 'Total $5.00')).toBeVisible();
+  await getButton(page, 'Close').click();
+  await setCartQuantity(page, 'Gift box', 1);
+
+  await openPayment(page);
+
+  await expect(
+    getText(page, 'The discount can’t be more than the subtotal.'),
+  ).toBeVisible();
 });

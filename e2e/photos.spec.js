@@ -16,8 +16,13 @@ import {
   listPhotoSizes,
   openNewExpense,
 } from './support/photos';
-import {openNewProduct, openProduct, saveProduct} from './support/products';
-import {getTile, sellForCash} from './support/selling';
+import {
+  getProductButton,
+  openNewProduct,
+  openProduct,
+  saveProduct,
+} from './support/products';
+import {sellForCash} from './support/selling';
 import {expect, test} from './support/test';
 
 function expectPhotos(locator, sizes) {
@@ -36,7 +41,7 @@ test('a photo added offline on one phone reaches the second', async ({
 
   await page.context().setOffline(false);
 
-  await expectPhotos(getTile(secondPage, 'Honey jar'), ['400x300']);
+  await expectPhotos(getProductButton(secondPage, 'Honey jar'), ['400x300']);
 });
 
 test('a full account is explained, and sales still sync', async ({
@@ -61,7 +66,7 @@ test('a full account is explained, and sales still sync', async ({
   await expect(
     secondPage.getByRole('group', {name: 'Revenue $8.00'}),
   ).toBeVisible();
-  await expect(getTile(secondPage, 'Honey jar')).toContainText('HJ');
+  await expect(getProductButton(secondPage, 'Honey jar')).toContainText('HJ');
 });
 
 test.describe('without an account', () => {
@@ -72,7 +77,7 @@ test.describe('without an account', () => {
 
     await openApp(page);
 
-    await expectPhotos(getTile(page, 'Honey jar'), ['1024x768']);
+    await expectPhotos(getProductButton(page, 'Honey jar'), ['1024x768']);
   });
 
   test('replaces a product photo', async ({page}) => {
@@ -83,7 +88,7 @@ test.describe('without an account', () => {
     await expectPhotos(getButton(page, 'View photo'), ['200x100']);
     await saveProduct(page);
 
-    await expectPhotos(getTile(page, 'Honey jar'), ['200x100']);
+    await expectPhotos(getProductButton(page, 'Honey jar'), ['200x100']);
   });
 
   test('shows the initials after a photo is removed', async ({page}) => {
@@ -94,7 +99,7 @@ test.describe('without an account', () => {
     await clickPhotoOption(page, 'Remove photo');
     await saveProduct(page);
 
-    await expect(getTile(page, 'Honey jar')).toContainText('HJ');
+    await expect(getProductButton(page, 'Honey jar')).toContainText('HJ');
   });
 
   test('saves a receipt photo and shows it full screen', async ({page}) => {

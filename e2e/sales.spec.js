@@ -1,4 +1,5 @@
 import {
+  disableSnackbarTimeout,
   getButton,
   getField,
   getFigure,
@@ -17,6 +18,7 @@ import {
 import {expect, test} from './support/test';
 
 test.beforeEach(async ({page}) => {
+  await disableSnackbarTimeout(page);
   await openApp(page);
   await seedProduct(page);
   await sellForCash(page, 'Honey jar', 2);

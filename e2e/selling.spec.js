@@ -1,4 +1,5 @@
 import {
+  disableSnackbarTimeout,
   failStatements,
   getButton,
   getChoice,
@@ -10,10 +11,18 @@ import {
   seedProduct,
   stopFailingStatements,
 } from './support/app';
-import {addToCart, getCart, getTile, sellForCash} from './support/selling';
+import {crashProductList} from './support/crash';
+import {getProductButton} from './support/products';
+import {
+  addToCart,
+  getCart,
+  sellForCash,
+  setCartQuantity,
+} from './support/selling';
 import {expect, test} from './support/test';
 
 test.beforeEach(async ({page}) => {
+  await disableSnackbarTimeout(page);
   await openApp(page);
   await seedProduct(page);
 });
@@ -70,20 +79,60 @@ test('Undo deletes the sale and refills the cart', async ({page}) => {
   await expect(getFigure(page, 'Revenue $0.00')).toBeVisible();
 });
 
+test('offers no Undo when the next sale starts during the save', async ({
+  page,
+}) => {
+  await addToCart(page, 'Honey jar', 2);
+  const buttons = [
+    await getButton(page, 'Cash').elementHandle(),
+    await getProductButton(page, 'Honey jar').elementHandle(),
+  ];
+
+  await page.evaluate(
+    elements => elements.forEach(element => element.click()),
+    buttons,
+  );
+
+  await expect(getFigure(page, 'Revenue $16.00')).toBeVisible();
+  await expect(getButton(page, 'Charge $8.00')).toBeVisible();
+  await expect(getButton(page, 'Undo')).toBeHidden();
+});
+
+test('Undo refills a cleared cart', async ({page}) => {
+  await addToCart(page, 'Honey jar', 2);
+  await getButton(page, 'Clear cart').click();
+
+  await getButton(page, 'Undo').click();
+
+  await expect(getButton(page, 'Charge $16.00')).toBeVisible();
+});
+
+test('returns to Today with the cart after a crash', async ({
+  page,
+  consoleErrors,
+}) => {
+  await addToCart(page, 'Honey jar', 2);
+  await crashProductList(page, consoleErrors);
+
+  await getButton(page, 'Back to Today').click();
+
+  await expect(getButton(page, 'Charge $16.00')).toBeVisible();
+});
+
 test('does not move the tiles at the first sale', async ({page}) => {
-  await getTile(page, 'Honey jar').hover();
-  const expectedBox = await getTile(page, 'Honey jar').boundingBox();
+  await getProductButton(page, 'Honey jar').hover();
+  const expectedBox = await getProductButton(page, 'Honey jar').boundingBox();
 
   await sellForCash(page, 'Honey jar');
 
   await expect(getFigure(page, 'Revenue $8.00')).toBeVisible();
-  expect(await getTile(page, 'Honey jar').boundingBox()).toEqual(expectedBox);
+  expect(await getProductButton(page, 'Honey jar').boundingBox()).toEqual(
+    expectedBox,
+  );
 });
 
 test('warns past stock and still sells', async ({page}) => {
-  await getTile(page, 'Honey jar').click({delay: 1500});
-  await getField(page, 'Quantity').fill('12');
-  await getButton(page, 'Set quantity').click();
+  await setCartQuantity(page, 'Honey jar', 12);
   await expect(getCart(page)).toContainText('Only 10 in stock: Honey jar.');
 
   await getButton(page, 'Cash').click();
@@ -107,8 +156,8 @@ test('filters the tiles by category', async ({page}) => {
 
   await getChoice(page, 'Skin care').click();
 
-  await expect(getTile(page, 'Oat soap')).toBeVisible();
-  await expect(getTile(page, 'Honey jar')).toBeHidden();
+  await expect(getProductButton(page, 'Oat soap')).toBeVisible();
+  await expect(getProductButton(page, 'Honey jar')).toBeHidden();
 });
 
 test('keeps the cart when the sale cannot be saved', async ({page}) => {
@@ -131,7 +180,7 @@ test('offers a retry when the database cannot open, and keeps its records', asyn
 
   await getButton(page, 'Try again').click();
 
-  await expect(getTile(page, 'Honey jar')).toBeVisible();
+  await expect(getProductButton(page, 'Honey jar')).toBeVisible();
 });
 
 test('starts a new daily log at midnight', async ({page}) => {

@@ -49,6 +49,18 @@ test('names an invalid count that the search hides', async ({page}) => {
   await expect(getText(page, 'Check the count of Honey jar')).toBeVisible();
 });
 
+test('keeps a low row in view above a keyboard', async ({page}) => {
+  for (const name of ['Candle', 'Honey jar', 'Lip balm', 'Soap', 'Tea']) {
+    await seedProduct(page, {name});
+  }
+  await openStockCount(page);
+  await getField(page, 'Counted Tea').click();
+
+  await page.setViewportSize({width: 390, height: 400});
+
+  await expect(getField(page, 'Counted Tea')).toBeInViewport({ratio: 1});
+});
+
 test('loads older stock history on scrolling', async ({page}) => {
   const productId = await seedProduct(page, {stock: 10});
   for (let index = 0; index < 55; index += 1) {

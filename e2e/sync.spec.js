@@ -15,7 +15,8 @@ import {
   seedProduct,
 } from './support/app';
 import {API_URL} from './support/ports';
-import {getTile, sellForCash} from './support/selling';
+import {getProductButton} from './support/products';
+import {sellForCash} from './support/selling';
 import {expect, test} from './support/test';
 
 const IDLE_DURATION_MS = 60 * 60_000;
@@ -25,7 +26,7 @@ async function openTwoPhones(page, secondPage) {
   await openSignedIn(page, email);
   await seedProduct(page);
   await openSignedIn(secondPage, email);
-  await getTile(secondPage, 'Honey jar').waitFor();
+  await getProductButton(secondPage, 'Honey jar').waitFor();
 }
 
 test('acceptance 9: an offline sale syncs after reconnecting and reaches a second phone', async ({

@@ -1,4 +1,12 @@
 import {
+  answerDialog,
+  createEmail,
+  failRequests,
+  openSignedIn,
+} from '../support/account';
+import {
+  closeSheet,
+  disableSnackbarTimeout,
   failStatements,
   getButton,
   getChoice,
@@ -6,6 +14,7 @@ import {
   getText,
   openApp,
   openTab,
+  runQuery,
 } from '../support/app';
 import {
   fillFields,
@@ -17,11 +26,7 @@ import {
 } from '../support/products';
 import {test} from '../support/scene';
 
-function closeSheet(page) {
-  return getButton(page.getByRole('dialog'), 'Close').click({
-    position: {x: 8, y: 8},
-  });
-}
+test.beforeEach(({page}) => disableSnackbarTimeout(page));
 
 test('product list', async ({demoPage: page, captureState}) => {
   await openTab(page, 'Products');
@@ -129,4 +134,27 @@ test('product load error', async ({page, captureState}) => {
   await openTab(page, 'Products');
   await getButton(page, 'Try again').waitFor();
   await captureState('products-error');
+});
+
+test('stock screens with nothing to show', async ({page, captureState}) => {
+  await openApp(page);
+  await openStockCount(page);
+  await captureState('products-count-empty');
+  await getButton(page, 'Close').click();
+
+  await runQuery(page, 'createProduct', {name: 'Honey jar', priceMinor: 800});
+  await openProduct(page, 'Honey jar');
+  await getButton(page, 'History').click();
+  await captureState('products-history-empty');
+});
+
+test('currency change without a sync', async ({page, captureState}) => {
+  await openSignedIn(page, createEmail());
+  await openSetting(page, 'Currency');
+  await failRequests(page, '/sync/pull', {status: 500, code: 'internal'});
+  await page.getByRole('searchbox').fill('swiss');
+  await page.getByRole('radio', {name: 'CHF'}).click();
+  await answerDialog(page, 'Change currency');
+  await getText(page, /^Awning has to sync/).waitFor();
+  await captureState('products-currency-sync-failed');
 });

@@ -1,4 +1,5 @@
 import {
+  closeSheet,
   failStatements,
   getButton,
   getChoice,
@@ -58,7 +59,7 @@ test('reports with nothing to show', async ({page, captureState}) => {
   await chooseCustomRange(page, '2026-06-12', '2026-06-01');
   await page.getByText('The last day can’t be').waitFor();
   await captureState('reports-custom-range-invalid');
-  await getButton(page, 'Close').click({position: {x: 10, y: 10}});
+  await closeSheet(page);
 
   await failStatements(page, /daily_product_sales/);
   await getChoice(page, '7 days').click();

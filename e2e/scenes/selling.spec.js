@@ -1,4 +1,6 @@
 import {
+  closeSheet,
+  disableSnackbarTimeout,
   failStatements,
   getButton,
   getChoice,
@@ -8,21 +10,17 @@ import {
   seedProduct,
   stopFailingStatements,
 } from '../support/app';
+import {crashProductList} from '../support/crash';
 import {test} from '../support/scene';
 import {
   addToCart,
   getSaveSaleButton,
-  getTile,
   openLatestSale,
   openPayment,
+  openQuantitySheet,
 } from '../support/selling';
 
-function closeSheet(page) {
-  return page
-    .getByRole('dialog')
-    .getByRole('button', {name: 'Close'})
-    .click({position: {x: 10, y: 10}});
-}
+test.beforeEach(({page}) => disableSnackbarTimeout(page));
 
 test('Today while selling', async ({demoPage: page, captureState}) => {
   await captureState('today');
@@ -37,7 +35,7 @@ test('Today while selling', async ({demoPage: page, captureState}) => {
   await captureState('today-saved');
   await addToCart(page, 'Hot honey', 4);
   await captureState('today-past-stock');
-  await getTile(page, 'Honey jar').click({delay: 800});
+  await openQuantitySheet(page, 'Honey jar');
   await captureState('today-quantity-sheet');
   await closeSheet(page);
   await getButton(page, 'Amount').click();
@@ -123,4 +121,12 @@ test('Sales', async ({demoPage: page, captureState}) => {
   const [sale] = await runQuery(page, 'listSales');
   await runQuery(page, 'deleteSale', sale.id);
   await captureState('sale-deleted-elsewhere');
+});
+
+test('a crash', async ({page, consoleErrors, captureState}) => {
+  await openApp(page);
+  await seedProduct(page);
+  await addToCart(page, 'Honey jar');
+  await crashProductList(page, consoleErrors);
+  await captureState('crash');
 });

@@ -1,3 +1,5 @@
+import {SNACKBAR_DURATION_MS} from '../../src/theme/tokens';
+
 export function getButton(scope, name) {
   return scope.getByRole('button', {name, exact: true});
 }
@@ -24,6 +26,22 @@ export function getText(page, text) {
 
 export function openTab(page, name) {
   return page.getByRole('tab', {name}).click();
+}
+
+/** Presses the backdrop of the open sheet, in a corner that the sheet never covers. */
+export function closeSheet(page) {
+  return getButton(page.getByRole('dialog'), 'Close').click({
+    position: {x: 8, y: 8},
+  });
+}
+
+/** Keeps each snackbar open, so that a slow machine cannot miss it. Call it before opening the app. */
+export function disableSnackbarTimeout(page) {
+  return page.addInitScript(durationMs => {
+    const {setTimeout} = globalThis;
+    globalThis.setTimeout = (callback, delayMs, ...args) =>
+      delayMs === durationMs ? 0 : setTimeout(callback, delayMs, ...args);
+  }, SNACKBAR_DURATION_MS);
 }
 
 /** Opens the app on Today. A fresh install continues without an account. */

@@ -1,7 +1,6 @@
 import {createStore} from '../services/createStore';
+import {SNACKBAR_DURATION_MS} from '../theme/tokens';
 import {createRequiredContext} from './createRequiredContext';
-
-const SNACKBAR_DURATION_MS = 6000;
 
 /** Holds the one visible snackbar, or null. It stays visible across navigation. */
 export function createSnackbarStore() {

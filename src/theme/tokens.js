@@ -86,3 +86,4 @@ export const MAX_FONT_SCALE = 1.6;
 /** Bottom padding that lets a list's last row scroll clear of the add button and the snackbar. */
 export const OVERLAY_CLEARANCE = 148;
 export const ANIMATION_DURATION_MS = 160;
+export const SNACKBAR_DURATION_MS = 6000;

@@ -1,0 +1,90 @@
+import {getButton, getField, openApp, seedProduct} from './support/app';
+import {getProductButton} from './support/products';
+import {
+  addToCart,
+  getSaveSaleButton,
+  openPayment,
+  openQuantitySheet,
+} from './support/selling';
+import {expect, test} from './support/test';
+
+async function openWithProduct(page) {
+  await openApp(page);
+  await seedProduct(page);
+}
+
+test.describe('with a notch and a home indicator', () => {
+  const SAFE_TOP = 59;
+  const SAFE_BOTTOM = 810;
+
+  test.beforeEach(async ({page, context}) => {
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: {top: SAFE_TOP, bottom: page.viewportSize().height - SAFE_BOTTOM},
+    });
+    await openWithProduct(page);
+  });
+
+  function expectInSafeArea(locator) {
+    return expect(async () => {
+      const {y, height} = await locator.boundingBox();
+      expect(y).toBeGreaterThanOrEqual(SAFE_TOP);
+      expect(y + height).toBeLessThanOrEqual(SAFE_BOTTOM);
+    }).toPass({timeout: 20_000});
+  }
+
+  test('keeps the header and tabs of Today in the safe area', async ({
+    page,
+  }) => {
+    await expectInSafeArea(page.getByRole('button', {name: /^No event/}));
+    await expectInSafeArea(page.getByRole('tab', {name: 'Today'}));
+  });
+
+  test('keeps the header and footer of Payment in the safe area', async ({
+    page,
+  }) => {
+    await addToCart(page, 'Honey jar');
+
+    await openPayment(page);
+
+    await expectInSafeArea(getButton(page, 'Close'));
+    await expectInSafeArea(getSaveSaleButton(page));
+  });
+
+  test('keeps the button of a sheet in the safe area', async ({page}) => {
+    await openQuantitySheet(page, 'Honey jar');
+
+    await expectInSafeArea(getButton(page, 'Set quantity'));
+  });
+});
+
+test.describe('with reduced motion', () => {
+  test.beforeEach(async ({page}) => {
+    await page.emulateMedia({reducedMotion: 'reduce'});
+    await openWithProduct(page);
+  });
+
+  test('does not scale the quantity badge of a tile', async ({page}) => {
+    await addToCart(page, 'Honey jar');
+
+    const scales = await getProductButton(page, 'Honey jar').evaluate(
+      async tile => {
+        const samples = new Set();
+        tile.click();
+        for (let frame = 0; frame < 15; frame += 1) {
+          await new Promise(requestAnimationFrame);
+          samples.add(tile.lastElementChild.style.transform);
+        }
+        return [...samples];
+      },
+    );
+
+    expect(scales).toEqual(['scale(1)']);
+  });
+
+  test('opens a sheet', async ({page}) => {
+    await openQuantitySheet(page, 'Honey jar');
+
+    await expect(getField(page, 'Quantity')).toBeInViewport({ratio: 1});
+  });
+});
