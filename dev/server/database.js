@@ -54,11 +54,17 @@ function createDatabaseIfMissing(databaseUrl) {
 }
 
 function dropDatabase(databaseUrl) {
-  return withMaintenanceClient(databaseUrl, (client, databaseName) =>
-    client.query(
-      `DROP DATABASE IF EXISTS ${escapeIdentifier(databaseName)} WITH (FORCE)`,
-    ),
-  );
+  return withMaintenanceClient(databaseUrl, async (client, databaseName) => {
+    // WITH (FORCE) needs a superuser while an autovacuum worker is connected.
+    await client.query(
+      `SELECT pg_terminate_backend(pid, 60000) FROM pg_stat_activity
+       WHERE datname = $1 AND backend_type = 'client backend'`,
+      [databaseName],
+    );
+    await client.query(
+      `DROP DATABASE IF EXISTS ${escapeIdentifier(databaseName)}`,
+    );
+  });
 }
 
 module.exports = {

@@ -19,7 +19,10 @@ func CreateDatabase(t testing.TB) string {
 	t.Helper()
 	databaseName := "awning_test_" + strings.ToLower(rand.Text())
 	execOnServer(t, "CREATE DATABASE "+databaseName)
-	t.Cleanup(func() { execOnServer(t, "DROP DATABASE "+databaseName+" WITH (FORCE)") })
+	t.Cleanup(func() {
+		terminateClients(t, databaseName)
+		execOnServer(t, "DROP DATABASE "+databaseName)
+	})
 
 	databaseURL, err := url.Parse(getServerURL())
 	require.NoError(t, err)
@@ -55,8 +58,7 @@ func (backend *Backend) ListTablesContaining(text string) []string {
 // CutDatabaseConnections terminates every connection to this test's database, and to no other.
 func (backend *Backend) CutDatabaseConnections() {
 	backend.t.Helper()
-	execOnServer(backend.t, `SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = $1`,
-		backend.Pool.Config().ConnConfig.Database)
+	terminateClients(backend.t, backend.Pool.Config().ConnConfig.Database)
 	backend.Pool.Reset()
 }
 
@@ -67,6 +69,15 @@ func (backend *Backend) SetDatabaseDown(isDown bool) {
 	if isDown {
 		backend.CutDatabaseConnections()
 	}
+}
+
+// terminateClients skips autovacuum workers, which only a superuser may terminate. For the same
+// reason DROP DATABASE WITH (FORCE) fails while one is connected.
+func terminateClients(t testing.TB, databaseName string) {
+	t.Helper()
+	execOnServer(t, `
+		SELECT pg_terminate_backend(pid, $2) FROM pg_stat_activity WHERE datname = $1 AND backend_type = 'client backend'`,
+		databaseName, WaitTimeout.Milliseconds())
 }
 
 func getServerURL() string {
