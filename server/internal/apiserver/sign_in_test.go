@@ -98,6 +98,14 @@ func TestInvalidAddressIsRefused(t *testing.T) {
 	}
 }
 
+func TestAddressWithoutPublicDomainIsRefused(t *testing.T) {
+	client := apitest.Start(t).NewClient()
+
+	for _, address := range []string{"ana@example", "ana@[192.0.2.1]"} {
+		sendCodeRequest(client, address).AssertError(400, "invalid_email")
+	}
+}
+
 func TestWrongCodeCreatesNoSession(t *testing.T) {
 	backend := apitest.Start(t)
 	backend.RequestCode(email)

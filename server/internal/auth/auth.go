@@ -96,5 +96,11 @@ func normalizeEmail(email string) (string, error) {
 	if err != nil || address.Address != normalized || len(normalized) > maxEmailBytes {
 		return "", ErrInvalidEmail
 	}
+	// A domain without a dot is a typing mistake. Like an IP address in brackets, it could also name
+	// a host inside the SMTP server's network.
+	_, domain, _ := strings.Cut(normalized, "@")
+	if !strings.Contains(domain, ".") || strings.HasPrefix(domain, "[") {
+		return "", ErrInvalidEmail
+	}
 	return normalized, nil
 }
