@@ -34,6 +34,23 @@ func TestLogHasNoCodeTokenOrRecordContent(t *testing.T) {
 	assert.NotContains(t, backend.Log.String(), "Honey")
 }
 
+func TestLogHasNoAddressThatMailServerRefused(t *testing.T) {
+	backend := apitest.Start(t)
+	backend.Mailbox.RefusesRecipients.Store(true)
+
+	sendCodeRequest(backend.NewClient(), email)
+	backend.Stop()
+
+	assert.Contains(t, backend.Log.String(), "no such mailbox")
+	assert.NotContains(t, backend.Log.String(), email)
+}
+
+func TestServerBecomesReady(t *testing.T) {
+	client := apitest.Start(t).NewClient()
+
+	apitest.WaitUntil(t, func() bool { return client.Send(http.MethodGet, "/readyz", nil).Status == 200 })
+}
+
 func TestInternalErrorHidesItsCause(t *testing.T) {
 	backend := apitest.Start(t)
 	client := backend.SignIn(email)

@@ -20,9 +20,11 @@ var subjectCodePattern = regexp.MustCompile(`Subject: (\d{6})`)
 // Mailbox is an SMTP server that keeps each recipient's latest message.
 type Mailbox struct {
 	// IsDown makes the server refuse every session.
-	IsDown   atomic.Bool
-	settings config.SMTP
-	messages sync.Map
+	IsDown atomic.Bool
+	// RefusesRecipients makes the server refuse every address, and quote it as real servers do.
+	RefusesRecipients atomic.Bool
+	settings          config.SMTP
+	messages          sync.Map
 }
 
 // GetMessage returns the raw text of the recipient's latest message, or "".
@@ -74,6 +76,9 @@ func (*smtpSession) Logout() error                        { return nil }
 func (*smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
 
 func (session *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if session.mailbox.RefusesRecipients.Load() {
+		return &smtp.SMTPError{Code: 550, Message: "<" + recipient + ">: no such mailbox"}
+	}
 	session.recipient = recipient
 	return nil
 }

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	htmltemplate "html/template"
+	"strings"
 	texttemplate "text/template"
 	"time"
 
@@ -52,14 +53,16 @@ func (sender Sender) SendCode(ctx context.Context, recipient, code string, lifet
 	sendResult := make(chan error, 1)
 	go func() { sendResult <- client.DialAndSendWithContext(ctx, message) }()
 	select {
-	case err = <-sendResult:
+	case err := <-sendResult:
+		if err == nil {
+			return nil
+		}
+		// The error is logged, and the SMTP server's reply can quote the address or the subject.
+		redactor := strings.NewReplacer(recipient, "[recipient]", code, "[code]")
+		return fmt.Errorf("%w: %s", ErrUnavailable, redactor.Replace(err.Error()))
 	case <-ctx.Done():
-		err = ctx.Err()
+		return fmt.Errorf("%w: %w", ErrUnavailable, ctx.Err())
 	}
-	if err != nil {
-		return fmt.Errorf("%w: %w", ErrUnavailable, err)
-	}
-	return nil
 }
 
 func (sender Sender) buildMessage(recipient, code string, lifetime time.Duration) (*gomail.Msg, error) {
