@@ -75,9 +75,9 @@ func Run(ctx context.Context, listener net.Listener, options Options) error {
 		ErrorLog:          slog.NewLogLogger(options.Logger.Handler(), slog.LevelWarn),
 		MaxHeaderBytes:    16 << 10,
 		ReadHeaderTimeout: 10 * time.Second,
-		// Long enough for a photo or a full page on a weak mobile connection.
-		ReadTimeout:  2 * time.Minute,
-		WriteTimeout: 3 * time.Minute,
+		// The app allows an upload 8 kB a second, at which a 2 MiB photo takes 4.4 minutes.
+		ReadTimeout:  5 * time.Minute,
+		WriteTimeout: 6 * time.Minute,
 		IdleTimeout:  2 * time.Minute,
 	}
 	options.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
@@ -86,7 +86,7 @@ func Run(ctx context.Context, listener net.Listener, options Options) error {
 
 func newServices(pool *pgxpool.Pool, options Options) httpapi.Services {
 	storage := photo.NewStorage(options.Config.S3)
-	publisher := realtime.Publisher{Pool: pool, Logger: options.Logger}
+	publisher := realtime.Publisher{Pool: pool, Logger: options.Logger, Timeout: options.LiveTimeouts.Publish}
 	authService := &auth.Service{
 		Pool:                   pool,
 		Sender:                 mail.Sender{SMTP: options.Config.SMTP, Timeout: options.MailTimeout},

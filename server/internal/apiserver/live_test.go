@@ -32,6 +32,19 @@ func TestPushOnOneReplicaSignalsSocketOnAnother(t *testing.T) {
 	assert.Equal(t, client.Pull("").SyncedAt, socket.ReadSignal())
 }
 
+func TestRefreshSignalsChangeWhoseNotificationWasLost(t *testing.T) {
+	backend := apitest.Start(t, func(options *apiserver.Options) {
+		options.LiveTimeouts.Publish = 0
+		options.LiveTimeouts.RefreshInterval = 20 * time.Millisecond
+	})
+	client := backend.SignIn(email)
+	socket := backend.Subscribe(client)
+
+	client.Push(apitest.NewSale(nil))
+
+	assert.Equal(t, client.Pull("").SyncedAt, socket.ReadSignal())
+}
+
 func TestSocketGetsNoSignalForReplayOrAnotherUser(t *testing.T) {
 	backend := apitest.Start(t)
 	client := backend.SignIn(email)

@@ -21,9 +21,11 @@ const (
 	queryTimeout   = 10 * time.Second
 )
 
-// Timeouts bounds how long a socket may stay unauthenticated, unresponsive or stale.
+// Timeouts bounds how long a socket may stay unauthenticated, unresponsive or stale, and how long
+// a request waits for its notification to be sent.
 type Timeouts struct {
 	Authentication  time.Duration
+	Publish         time.Duration
 	Write           time.Duration
 	PingInterval    time.Duration
 	RefreshInterval time.Duration
@@ -32,6 +34,7 @@ type Timeouts struct {
 // DefaultTimeouts pings more often than the 60-second idle limit of common proxies.
 var DefaultTimeouts = Timeouts{
 	Authentication:  5 * time.Second,
+	Publish:         2 * time.Second,
 	Write:           10 * time.Second,
 	PingInterval:    30 * time.Second,
 	RefreshInterval: 30 * time.Second,

@@ -12,17 +12,15 @@ import (
 	"awning/server/internal/contract"
 )
 
-const (
-	// A payload is "{user id} {cursor}" for a change, or "{user id}" for a revocation.
-	notificationChannel = "live_updates"
-	publishTimeout      = 2 * time.Second
-)
+// A payload is "{user id} {cursor}" for a change, or "{user id}" for a revocation.
+const notificationChannel = "live_updates"
 
 // Publisher notifies the hubs of all replicas. A failure is only logged: the change is already
 // committed, and each hub finds it at its next refresh.
 type Publisher struct {
-	Pool   *pgxpool.Pool
-	Logger *slog.Logger
+	Pool    *pgxpool.Pool
+	Logger  *slog.Logger
+	Timeout time.Duration
 }
 
 // PublishChange signals the user's sockets that their cursor is now syncedAt.
@@ -36,7 +34,7 @@ func (publisher Publisher) PublishRevocation(ctx context.Context, userID uuid.UU
 }
 
 func (publisher Publisher) publish(ctx context.Context, payload string) {
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publishTimeout)
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publisher.Timeout)
 	defer cancel()
 	if _, err := publisher.Pool.Exec(ctx, `SELECT pg_notify($1, $2)`, notificationChannel, payload); err != nil {
 		publisher.Logger.WarnContext(ctx, "live notification failed", "error", err)
