@@ -89,6 +89,7 @@ function runBundlers(backend) {
 async function main() {
   fs.mkdirSync(STATE_DIRECTORY, {recursive: true});
   const {redisUrl, previewPort, ...backendSettings} = readSettings();
+  console.log('[api] Starting. The first build can take a few minutes.');
   const backend = await startBackend({
     ...backendSettings,
     corsOrigins: ['localhost', '127.0.0.1'].map(
