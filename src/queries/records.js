@@ -12,7 +12,7 @@ export function encodeList(values) {
   return JSON.stringify([...new Set(values)]);
 }
 
-function getColumnName(field) {
+export function getColumnName(field) {
   return field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
 
