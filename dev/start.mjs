@@ -12,6 +12,14 @@ import {PROJECT_DIRECTORY} from './server/processes.js';
 const STATE_DIRECTORY = path.join(PROJECT_DIRECTORY, '.dev');
 const DEFAULT_REDIS_PORT = 6379;
 
+function readUrl(variableName, defaultUrl) {
+  const url = process.env[variableName] || defaultUrl;
+  if (!URL.canParse(url)) {
+    throw new Error(`${variableName} must be a URL such as ${defaultUrl}`);
+  }
+  return url;
+}
+
 function readSettings() {
   const envPath = path.join(PROJECT_DIRECTORY, '.env');
   if (fs.existsSync(envPath)) {
@@ -19,8 +27,8 @@ function readSettings() {
   }
   const {env} = process;
   return {
-    databaseUrl: env.DATABASE_URL || DEFAULT_DATABASE_URL,
-    redisUrl: env.REDIS_URL || `redis://localhost:${DEFAULT_REDIS_PORT}`,
+    databaseUrl: readUrl('DATABASE_URL', DEFAULT_DATABASE_URL),
+    redisUrl: readUrl('REDIS_URL', `redis://localhost:${DEFAULT_REDIS_PORT}`),
     apiPort: Number(env.API_PORT || 8080),
     previewPort: Number(env.PREVIEW_PORT || 5173),
     jwtSecret: env.JWT_SECRET || readOrCreateJwtSecret(),
