@@ -129,3 +129,9 @@ dialog button {
 [aria-hidden='true'] :is(a, button, input, textarea, [tabindex]) {
   visibility: hidden;
 }
+
+/* On a phone a covered screen keeps its size. At size 0, its lists would render every row. */
+[style*='display: none']:has(> [aria-hidden='true']) {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -31,10 +31,7 @@ const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
 export default function RootStack() {
   const {status, hasPassedWelcome} = useAccountState();
   return (
-    // A detached screen can measure as empty, and its lists then render every row to fill it.
-    <Stack.Navigator
-      detachInactiveScreens={false}
-      screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {hasPassedWelcome && (
         <Stack.Group>
           <Stack.Screen name={ROUTES.tabs} component={MainTabs} />
