@@ -35,6 +35,9 @@ test('import', async ({page, captureState}) => {
   await captureState('import-skipped');
   await getChoice(page, 'Columns').click();
   await captureState('import-columns');
+  await page.getByRole('button', {name: /^Decimal mark/}).click();
+  await captureState('import-decimal-mark');
+  await page.getByRole('radio', {name: /^Point/}).click();
 
   await getChoice(page, 'To add').click();
   const releaseStatement = await holdStatement(page, /INTO products/);
@@ -63,9 +66,19 @@ test('import problems', async ({page, captureState}) => {
   await captureState('import-column-sheet');
   await page.getByRole('radio', {name: /^Preis/}).click();
 
+  await chooseFile(page, `Name,Price\n${'Jam,6\n'.repeat(10_002)}`);
+  await expect(page.getByText('over 10,000 products')).toBeVisible();
+  await captureState('import-too-many');
+
+  await chooseFile(page, 'Name,Price\nMug,ask');
+  await expect(getText(page, 'No products to add')).toBeVisible();
+  await captureState('import-all-skipped');
+
   await chooseFile(page, 'Title,Price,Currency code\nMug,28,CHF');
   await expect(getButton(page, 'Add 1 product')).toBeVisible();
   await captureState('import-other-currency');
+  await getChoice(page, 'Skipped').click();
+  await captureState('import-none-skipped');
   await getButton(page, 'Add 1 product').click();
   await captureState('import-currency-dialog');
 

@@ -17,6 +17,7 @@ export async function chooseFile(page, contents, name = 'products.csv') {
   const chooserEvent = page.waitForEvent('filechooser');
   await page
     .getByRole('button', {name: /^(Choose a.* file|Change file)$/})
+    .first()
     .click();
   const chooser = await chooserEvent;
   await chooser.setFiles({

@@ -53,7 +53,7 @@ export default function ImportPreview({
     if (importProgress !== null) {
       return <TaskProgress label={t('adding')} fraction={importProgress} />;
     }
-    if (query.mappingError) {
+    if (query.mappingError || preview?.candidates.length === 0) {
       return <Button label={t('chooseAnother')} onPress={onPickFile} />;
     }
     if (!query.data && !needsColumns) {
@@ -62,11 +62,11 @@ export default function ImportPreview({
     return (
       <Button
         label={
-          count === 0
+          needsColumns
             ? t('addNone')
             : t('add', {count, formattedCount: formatInteger(count)})
         }
-        disabled={count === 0}
+        disabled={needsColumns}
         onPress={() => onImport(preview)}
       />
     );
