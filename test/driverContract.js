@@ -43,6 +43,25 @@ export const DRIVER_CONTRACT = [
     expectedRows: [{value: 'a'}, {value: 'b'}],
   },
   {
+    name: 'inserts the rows of a JSON parameter through jsonb_each',
+    statements: [
+      [
+        'INSERT INTO contract SELECT value ->> 0, value ->> 1 FROM jsonb_each(?)',
+        [
+          JSON.stringify([
+            [100_000_000_001, 'Crème 🍯 "raw"\n'],
+            [true, null],
+          ]),
+        ],
+      ],
+      ['SELECT * FROM contract'],
+    ],
+    expectedRows: [
+      {amount: 100_000_000_001, label: 'Crème 🍯 "raw"\n'},
+      {amount: 1, label: null},
+    ],
+  },
+  {
     name: 'returns the rows of a PRAGMA',
     statements: [['PRAGMA temp.user_version']],
     expectedRows: [{user_version: 0}],

@@ -40,7 +40,7 @@ test('adds nothing if a later batch fails', async () => {
   const driver = createNodeDriver();
   const database = await createTestDatabase({
     driver: (sql, parameters) =>
-      parameters.includes('Product 599')
+      String(parameters).includes('Product 599')
         ? Promise.reject(new Error('database or disk is full'))
         : driver(sql, parameters),
   });

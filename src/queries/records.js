@@ -1,9 +1,6 @@
 import {formatTimestamp, getNextTimestamp} from '../domain/dates';
 import {RuleError} from '../domain/RuleError';
 
-// 500 rows of the widest table stay below SQLite's limit of 32,766 parameters.
-const ROWS_PER_STATEMENT = 500;
-
 /** SQL for a list passed as one parameter: `WHERE id IN ${JSON_LIST}`, bound to `encodeList(ids)`. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
@@ -50,24 +47,20 @@ export async function requireRecord(connection, table, id) {
   return record;
 }
 
-/** Inserts the records as given, replacing rows that have the same primary key. */
-export async function storeRecords(connection, table, records) {
-  const columns = table.fields.map(getColumnName).join(', ');
-  const rowPlaceholder = `(${table.fields.map(() => '?').join(', ')})`;
-  for (let start = 0; start < records.length; start += ROWS_PER_STATEMENT) {
-    const batch = records.slice(start, start + ROWS_PER_STATEMENT);
-    const parameters = [];
-    for (const record of batch) {
-      for (const field of table.fields) {
-        parameters.push(record[field]);
-      }
-    }
-    await connection.query(
-      `INSERT OR REPLACE INTO ${table.name} (${columns})
-       VALUES ${batch.map(() => rowPlaceholder).join(', ')}`,
-      parameters,
-    );
+/**
+ * Inserts the records as given, replacing rows that have the same primary key. They are bound as
+ * one JSON parameter, because SQLite compiles a statement with thousands of parameters slowly.
+ */
+export async function storeRecords(connection, {name, fields}, records) {
+  if (records.length === 0) {
+    return;
   }
+  const rows = records.map(record => fields.map(field => record[field]));
+  await connection.query(
+    `INSERT OR REPLACE INTO ${name} (${fields.map(getColumnName)})
+     SELECT ${fields.map((_, index) => `value ->> ${index}`)} FROM jsonb_each(?)`,
+    [JSON.stringify(rows)],
+  );
 }
 
 export function getTimestamp(connection) {
