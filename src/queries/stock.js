@@ -24,7 +24,46 @@ export async function refreshStock(connection, productIds) {
 }
 
 /**
- * Stores moves after each product's latest one, even if the clock is behind, and refreshes stock.
+ * Updates stock for moves that have just been stored or deleted, without reading older moves. A
+ * product with a count among or after those moves is recomputed instead.
+ */
+export async function applyMovesToStock(
+  connection,
+  addedMoves,
+  removedMoves = [],
+) {
+  const deltas = {};
+  for (const {productId, delta} of addedMoves) {
+    deltas[productId] = (deltas[productId] ?? 0) + delta;
+  }
+  for (const {productId, delta} of removedMoves) {
+    deltas[productId] = (deltas[productId] ?? 0) - delta;
+  }
+  // Without a WHERE clause, SQLite would parse ON as the start of a join condition.
+  await connection.query(
+    `INSERT INTO product_stock (product_id, stock) SELECT key, value FROM json_each(?) WHERE TRUE
+     ON CONFLICT DO UPDATE SET stock = stock + excluded.stock`,
+    [JSON.stringify(deltas)],
+  );
+
+  const [earliestTimestamp] = [...addedMoves, ...removedMoves]
+    .map(move => move.createdAt)
+    .sort();
+  const counts = await connection.query(
+    `SELECT product_id FROM stock_moves INDEXED BY stock_moves_counts
+     WHERE product_id IN ${JSON_LIST} AND created_at >= ? AND counted_quantity IS NOT NULL`,
+    [encodeList(Object.keys(deltas)), earliestTimestamp],
+  );
+  if (counts.length > 0) {
+    await refreshStock(
+      connection,
+      counts.map(count => count.productId),
+    );
+  }
+}
+
+/**
+ * Stores moves after each product's latest one, even if the clock is behind, and updates stock.
  *
  * @param {Array<{productId: string, delta: number, reason: string, refId?: string,
  *   countedQuantity?: number}>} moves At most one per product.
@@ -55,7 +94,7 @@ export async function appendStockMoves(connection, moves) {
     };
   });
   await storeRecords(connection, STOCK_MOVES, records);
-  await refreshStock(connection, productIds);
+  await applyMovesToStock(connection, records);
 }
 
 export async function restockProduct(connection, {productId, quantity}) {

@@ -1,6 +1,6 @@
 import {getSaleLocalTime} from '../domain/dates';
 import {encodeList, JSON_LIST, selectRecords, storeRecords} from './records';
-import {refreshStock} from './stock';
+import {applyMovesToStock} from './stock';
 import {refreshSalesSummaries} from './summaries';
 import {isCurrencyChangePending, matchAccountCurrency} from './syncCurrency';
 import {ROOT_TYPES, setSyncCursor} from './syncState';
@@ -76,7 +76,7 @@ function markClean(records) {
 /**
  * Replaces the lines and moves of the sales that won. A tombstone brings moves but no lines.
  *
- * @returns {Promise<string[]>} The ids of the products whose moves changed.
+ * @returns {Promise<{addedMoves: object[], removedMoves: object[]}>}
  */
 async function replaceSaleChildren(connection, page, {records, tombstones}) {
   const saleIds = new Set(records.map(({id}) => id));
@@ -89,12 +89,13 @@ async function replaceSaleChildren(connection, page, {records, tombstones}) {
 
   const refIds = new Set([...saleIds, ...tombstones.map(({id}) => id)]);
   const removedMoves = await connection.query(
-    `DELETE FROM stock_moves WHERE ref_id IN ${JSON_LIST} RETURNING product_id`,
+    `DELETE FROM stock_moves WHERE ref_id IN ${JSON_LIST}
+     RETURNING product_id, delta, created_at`,
     [encodeList(refIds)],
   );
-  const moves = page.stockMoves.filter(({refId}) => refIds.has(refId));
-  await storeRecords(connection, STOCK_MOVES, markClean(moves));
-  return [...removedMoves, ...moves].map(({productId}) => productId);
+  const addedMoves = page.stockMoves.filter(({refId}) => refIds.has(refId));
+  await storeRecords(connection, STOCK_MOVES, markClean(addedMoves));
+  return {addedMoves, removedMoves};
 }
 
 async function applyRecords(connection, page) {
@@ -110,12 +111,17 @@ async function applyRecords(connection, page) {
     );
   }
   const sales = winnersByTable.get(SALES);
-  const rootMoves = winnersByTable.get(STOCK_MOVES).records;
-  const soldProductIds = await replaceSaleChildren(connection, page, sales);
-  await refreshStock(connection, [
-    ...soldProductIds,
-    ...rootMoves.map(({productId}) => productId),
-  ]);
+  const rootMoves = winnersByTable.get(STOCK_MOVES);
+  const {addedMoves, removedMoves} = await replaceSaleChildren(
+    connection,
+    page,
+    sales,
+  );
+  await applyMovesToStock(
+    connection,
+    [...addedMoves, ...rootMoves.records],
+    [...removedMoves, ...rootMoves.replacedRows],
+  );
   await refreshSalesSummaries(connection, [
     ...sales.replacedRows.map(({day}) => day),
     ...sales.records.map(sale => getSaleLocalTime(sale).date),
