@@ -9,6 +9,7 @@ import {
 } from './support/app';
 import {
   chooseCustomRange,
+  dragUpByTouch,
   getChart,
   getPageDate,
   seedEventWithSale,
@@ -169,6 +170,42 @@ test('opens a day’s totals and expenses from its row', async ({page}) => {
 
   await expect(getFigure(page, 'Profit $11.50')).toBeVisible();
   await expect(getText(page, 'Parking')).toBeVisible();
+});
+
+test('opens the sales with no event from their row', async ({page}) => {
+  const date = '2025-06-12';
+  await seedSaleOnDate(page, {
+    date,
+    unitPriceMinor: 800,
+    description: 'Neighbour',
+  });
+  await seedEventWithSale(page, {
+    name: 'Craft Fair',
+    date,
+    unitPriceMinor: 9000,
+  });
+  await openJuneReport(page);
+  await getChoice(page, 'By event').click();
+
+  await page.getByRole('button', {name: /^No event/}).click();
+
+  await expect(page.getByRole('button', {name: /Cash/})).toHaveText([
+    /Neighbour.*\$8\.00/,
+  ]);
+  await expect(getFigure(page, 'Profit $8.00')).toBeVisible();
+});
+
+test('scrolls the report when a finger drags over a chart', async ({page}) => {
+  await seedSaleOnDate(page, {date: '2025-06-12', unitPriceMinor: 800});
+  await seedExpenseOnDate(page, {date: '2025-06-12', amountMinor: 450});
+  await openJuneReport(page);
+
+  await dragUpByTouch(page, getChart(page, 'Revenue and profit'));
+
+  await expect(getChoice(page, 'By day')).not.toBeInViewport();
+  await expect(
+    page.getByRole('status').filter({hasText: 'Jun 12'}),
+  ).toBeHidden();
 });
 
 test('opens Export with the chosen range', async ({page}) => {

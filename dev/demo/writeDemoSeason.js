@@ -1,11 +1,13 @@
 import {addDays, addHours, startOfDay, subDays} from 'date-fns';
 import {formatCalendarDate} from '../../src/domain/dates';
 import {calculateSubtotal} from '../../src/domain/sale';
+import productTexts from '../../src/i18n/en/products.json';
 import {createEvent, endEvent, startEvent} from '../../src/queries/events';
 import {saveExpense} from '../../src/queries/expenses';
-import {createProducts} from '../../src/queries/products';
+import {createProducts, getProduct} from '../../src/queries/products';
 import {createSale} from '../../src/queries/sales';
 import {recordStockCounts, restockProduct} from '../../src/queries/stock';
+import {saveStockCount} from '../../src/queries/stockCount';
 import {getEventTotals} from '../../src/queries/totals';
 import {setCardFee} from '../../src/queries/userSettings';
 import {createRandom} from '../../test/createRandom';
@@ -14,6 +16,7 @@ const HOUR_MS = 3_600_000;
 const MARKET_DURATION_MS = 6 * HOUR_MS;
 const OPENING_CASH_MINOR = 10_000;
 const SEASON_DAY_COUNT = 90;
+const SPOILED_UNIT_COUNT = 3;
 
 function buildSale(random, products) {
   const weightedProducts = products.flatMap(product =>
@@ -39,6 +42,15 @@ function buildSale(random, products) {
     cashMinor: 1000,
     discountMinor: isLarge ? random.pickItem([0, 200]) : 0,
   };
+}
+
+/** A stock count that finds units missing, and records their cost as an expense. */
+async function writeSpoilage(connection, productId) {
+  const {stock} = await getProduct(connection, productId);
+  await saveStockCount(connection, {
+    quantities: new Map([[productId, stock - SPOILED_UNIT_COUNT]]),
+    expenseNote: productTexts.count.expenseNote,
+  });
 }
 
 /** Writes 90 days of a honey seller's records, ending with a market that is open now. */
@@ -140,6 +152,10 @@ export async function writeDemoSeason(connection, catalog) {
     });
   }
   await writeSales(2, addHours(getDay(3), 15), HOUR_MS);
+  await writeSpoilage(
+    getConnectionAt(addHours(getDay(2), 18)),
+    trackedProducts[0].id,
+  );
   for (const {market, daysAhead} of catalog.plannedEvents) {
     await createEvent(connection, {
       ...market,

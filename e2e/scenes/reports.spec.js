@@ -6,8 +6,17 @@ import {
   getText,
   openApp,
   openTab,
+  runQuery,
 } from '../support/app';
-import {chooseCustomRange, getChart, scrollToHeading} from '../support/reports';
+import {seedActiveEvent} from '../support/events';
+import {
+  chooseCustomRange,
+  getChart,
+  getPageDate,
+  scrollToHeading,
+  seedExpenseOnDate,
+  seedSaleOnDate,
+} from '../support/reports';
 import {expect, test} from '../support/scene';
 
 test('reports by day', async ({demoPage: page, captureState}) => {
@@ -48,6 +57,59 @@ test('reports by event', async ({demoPage: page, captureState}) => {
     await captureState(`reports-ranking-${kind}`);
     await getButton(page, 'Back').click();
   }
+});
+
+test('records with no event', async ({demoPage: page, captureState}) => {
+  await openTab(page, 'Reports');
+  await getChoice(page, '7 days').click();
+  await getChoice(page, 'By event').click();
+  await scrollToHeading(page, 'Event by event');
+  await page.getByRole('button', {name: /^No event/}).click();
+  await page.getByRole('radio', {name: /^Sales \d+/}).waitFor();
+  await captureState('reports-daily-log-sales');
+  await page.getByRole('radio', {name: /^Expenses \d+/}).click();
+  await captureState('reports-daily-log-expenses');
+});
+
+test('a day that loses its records', async ({page, captureState}) => {
+  await openApp(page);
+  const date = await getPageDate(page);
+  const expenseId = await seedExpenseOnDate(page, {date, amountMinor: 450});
+  await openTab(page, 'Reports');
+  await page.getByRole('button', {name: /0 sales, revenue/}).click();
+  await getChoice(page, 'Expenses 1').waitFor();
+
+  await runQuery(page, 'deleteExpense', expenseId);
+  await expect(getText(page, 'No expenses')).toBeVisible();
+  await captureState('reports-day-no-expenses');
+  await getChoice(page, 'Sales 0').click();
+  await expect(getText(page, 'No sales')).toBeVisible();
+  await captureState('reports-day-no-sales');
+
+  await failStatements(page, /counted_expenses/);
+  await seedSaleOnDate(page, {date, unitPriceMinor: 800});
+  await getButton(page, 'Try again').waitFor();
+  await captureState('reports-day-error');
+});
+
+test('a ranking that loses its records', async ({page, captureState}) => {
+  await openApp(page);
+  const eventId = await seedActiveEvent(page, {
+    date: await getPageDate(page),
+    boothFeeMinor: 3000,
+  });
+  await openTab(page, 'Reports');
+  await getButton(page, 'See all: Best events').click();
+  await getButton(page, 'Back').waitFor();
+
+  await runQuery(page, 'deleteEvent', eventId);
+  await expect(getText(page, 'Nothing to rank yet')).toBeVisible();
+  await captureState('reports-ranking-empty');
+
+  await failStatements(page, /counted_expenses/);
+  await seedActiveEvent(page);
+  await getButton(page, 'Try again').waitFor();
+  await captureState('reports-ranking-error');
 });
 
 test('reports with nothing to show', async ({page, captureState}) => {

@@ -5,12 +5,18 @@ export function getPageDate(page) {
   return page.evaluate(() => new Date().toLocaleDateString('en-CA'));
 }
 
-/** Records a cash sale at noon UTC on `date`. Without `productId` it is a custom amount. */
-export function seedSaleOnDate(page, {date, discountMinor, ...line}) {
+/** Records a cash sale at `hour` UTC on `date`. Without `productId` it is a custom amount. */
+export function seedSaleOnDate(
+  page,
+  {date, hour = 12, discountMinor, ...line},
+) {
   return runQuery(page, 'createSale', {
     method: 'cash',
     discountMinor,
-    saleTime: {soldAt: `${date}T12:00:00.000Z`, utcOffsetMinutes: 0},
+    saleTime: {
+      soldAt: `${date}T${String(hour).padStart(2, '0')}:00:00.000Z`,
+      utcOffsetMinutes: 0,
+    },
     lines: [{productId: null, qty: 1, unitCostMinor: 0, ...line}],
   });
 }
@@ -50,4 +56,24 @@ export function scrollToHeading(page, name) {
   return page
     .getByRole('heading', {name})
     .evaluate(heading => heading.scrollIntoView());
+}
+
+/** Drags a finger 200 points up from the centre of `locator`. */
+export async function dragUpByTouch(page, locator) {
+  // Waits until nothing covers the element, such as a closing sheet.
+  await locator.click({trial: true});
+  const {x, y, width, height} = await locator.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setTouchEmulationEnabled', {enabled: true});
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', {type, touchPoints});
+  const getPoint = distance => ({
+    x: x + width / 2,
+    y: y + height / 2 - distance,
+  });
+  await sendTouch('touchStart', [getPoint(0)]);
+  for (const distance of [5, 50, 100, 150, 200]) {
+    await sendTouch('touchMove', [getPoint(distance)]);
+  }
+  await sendTouch('touchEnd', []);
 }

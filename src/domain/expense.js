@@ -8,7 +8,7 @@ export const EXPENSE_CATEGORIES = [
   'other',
 ];
 
-/** Selects card fees in a category filter. No expense record has it. */
+/** Stands for card fees wherever expenses are broken down by category. No expense record has it. */
 export const CARD_FEES_CATEGORY = 'card_fees';
 
 /** Derived from the event's id, so that two offline phones edit the same expense. */

@@ -14,16 +14,10 @@ import {
 
 const MONTHS_PER_PAGE = 12;
 
-/** The expenses dated on a YYYY-MM-DD day. */
-export function useDayExpenses(day) {
-  return useDatabaseQuery(['dayExpenses', day], connection =>
-    listExpenses(connection, {range: {startDate: day, endDate: day}}),
-  );
-}
-
-export function useEventExpenses(eventId) {
-  return useDatabaseQuery(['eventExpenses', eventId], connection =>
-    listExpenses(connection, {eventId}),
+/** `filter` selects the expenses, as in `listExpenses`. */
+export function useExpenses(filter) {
+  return useDatabaseQuery(['expenses', filter], connection =>
+    listExpenses(connection, filter),
   );
 }
 

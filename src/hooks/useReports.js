@@ -1,6 +1,6 @@
 import {keepPreviousData} from '@tanstack/react-query';
 import {getReport, listRangeEvents} from '../queries/report';
-import {getRangeTotals} from '../queries/totals';
+import {getDailyLogTotals, getRangeTotals} from '../queries/totals';
 import {useDatabaseQuery} from './useDatabase';
 
 /** The previous range's report stays on screen until the new one is read. */
@@ -18,9 +18,10 @@ export function useRangeEvents(range) {
   );
 }
 
-/** The totals of a YYYY-MM-DD day. */
-export function useDayTotals(day) {
-  return useDatabaseQuery(['dayTotals', day], connection =>
-    getRangeTotals(connection, {startDate: day, endDate: day}),
+/** The totals of a range or, with `isDailyLog`, of its sales and expenses that have no event. */
+export function usePeriodTotals({range, isDailyLog = false}) {
+  const getTotals = isDailyLog ? getDailyLogTotals : getRangeTotals;
+  return useDatabaseQuery(['periodTotals', range, isDailyLog], connection =>
+    getTotals(connection, range),
   );
 }

@@ -6,7 +6,7 @@ import {
   usePagedDatabaseQuery,
 } from './useDatabase';
 
-/** @param {{eventId?: string, day?: string}} [filter] */
+/** `filter` selects the sales, as in `listSales`. */
 export function useSales(filter = {}) {
   return usePagedDatabaseQuery(['sales', filter], (connection, page) =>
     listSales(connection, {...filter, ...page}),

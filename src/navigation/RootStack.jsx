@@ -2,6 +2,7 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useAccountState} from '../hooks/useSessionState';
 import CardFeeScreen from '../screens/CardFeeScreen';
 import CurrencyScreen from '../screens/CurrencyScreen';
+import DailyLogScreen from '../screens/DailyLogScreen';
 import DayDetailScreen from '../screens/DayDetailScreen';
 import EventDetailScreen from '../screens/EventDetailScreen';
 import EventEditScreen from '../screens/EventEditScreen';
@@ -60,6 +61,7 @@ export default function RootStack() {
           />
           <Stack.Screen name={ROUTES.expenses} component={ExpensesScreen} />
           <Stack.Screen name={ROUTES.dayDetail} component={DayDetailScreen} />
+          <Stack.Screen name={ROUTES.dailyLog} component={DailyLogScreen} />
           <Stack.Screen name={ROUTES.ranking} component={RankingScreen} />
           <Stack.Screen name={ROUTES.currency} component={CurrencyScreen} />
           <Stack.Screen name={ROUTES.cardFee} component={CardFeeScreen} />

@@ -20,6 +20,7 @@ export const ROUTES = {
   expenseEdit: 'ExpenseEdit',
   expenses: 'Expenses',
   dayDetail: 'DayDetail',
+  dailyLog: 'DailyLog',
   ranking: 'Ranking',
   currency: 'Currency',
   cardFee: 'CardFee',

@@ -7,12 +7,17 @@ const END_OF_TIME = '9999-99';
 /**
  * Expenses with their `eventName`, latest first.
  *
- * @param {{eventId?: string, range?: import('./totals').DateRange, category?: string}} filter
+ * @param {{eventId?: string, range?: import('./totals').DateRange, isDailyLog?: boolean,
+ *   category?: string}} filter `isDailyLog` selects the expenses with no event.
  */
-export async function listExpenses(connection, {eventId, range, category}) {
+export async function listExpenses(
+  connection,
+  {eventId, range, isDailyLog, category},
+) {
   const filters = [
     ['deleted_at IS NULL'],
     eventId && ['event_id = ?', eventId],
+    isDailyLog && ['event_id IS NULL'],
     range && ['date BETWEEN ? AND ?', range.startDate, range.endDate],
     category && ['category = ?', category],
   ].filter(Boolean);

@@ -1,5 +1,5 @@
 import {countRangeDays, getPreviousRange} from '../domain/dateRange';
-import {EXPENSE_CATEGORIES} from '../domain/expense';
+import {CARD_FEES_CATEGORY, EXPENSE_CATEGORIES} from '../domain/expense';
 import {groupDaysByMonth, MAX_DAILY_CHART_DAYS} from '../domain/report';
 import {listProductSales} from './productSales';
 import {
@@ -45,7 +45,7 @@ export async function listRangeEvents(connection, {startDate, endDate}) {
   return attachEventTotals(connection, events);
 }
 
-/** The categories that have an amount, in the form's order, followed by 'card_fees'. */
+/** The categories that have an amount, in the form's order, followed by card fees. */
 async function listExpenseCategories(connection, range, cardFeeMinor) {
   const rows = await connection.query(
     `SELECT category, sum(amount_minor) AS amount_minor FROM counted_expenses
@@ -56,7 +56,7 @@ async function listExpenseCategories(connection, range, cardFeeMinor) {
     ...EXPENSE_CATEGORIES.map(category =>
       rows.find(row => row.category === category),
     ),
-    {category: 'card_fees', amountMinor: cardFeeMinor},
+    {category: CARD_FEES_CATEGORY, amountMinor: cardFeeMinor},
   ].filter(row => row?.amountMinor > 0);
 }
 

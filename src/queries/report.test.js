@@ -9,9 +9,11 @@ import {
   createTestDatabase,
 } from '../../test/factories';
 import {endEvent} from './events';
+import {listExpenses} from './expenseLists';
 import {listProductSales} from './productSales';
 import {updateProduct, removeProduct} from './products';
 import {getReport} from './report';
+import {listSales} from './saleLists';
 import {setCardFee} from './userSettings';
 
 const {setTimeZone} = globalThis;
@@ -193,5 +195,30 @@ describe('product sales', () => {
     expect(await database.read(listProductSales, {eventId})).toMatchObject([
       {quantity: 2},
     ]);
+  });
+});
+
+describe('the daily log of a range', () => {
+  const filter = {range: JUNE, isDailyLog: true};
+
+  test('lists only its sales with no event', async () => {
+    await addSaleAt('2027-05-31T12:00:00Z', {qty: 1});
+    await addSaleAt('2027-06-05T12:00:00Z', {qty: 2});
+    await addActiveEvent(database);
+    await addSaleAt('2027-06-12T12:00:00Z', {qty: 3});
+
+    const sales = await database.read(listSales, filter);
+
+    expect(sales).toMatchObject([{totalMinor: 1600}]);
+  });
+
+  test('lists only its expenses with no event', async () => {
+    await addExpense(database, {date: '2027-07-01', amountMinor: 100});
+    await addExpense(database, {date: '2027-06-30', amountMinor: 200});
+    await addEvent(database, {boothFeeMinor: 300});
+
+    const expenses = await database.read(listExpenses, filter);
+
+    expect(expenses).toMatchObject([{amountMinor: 200}]);
   });
 });

@@ -35,17 +35,20 @@ export async function getSale(connection, id) {
 /**
  * One page of sales with their lines, newest first.
  *
- * @param {{eventId?: string, day?: string, after?: object, limit?: number}} options
- *   `after` is the last sale of the previous page.
+ * @param {{eventId?: string, day?: string, range?: import('./totals').DateRange,
+ *   isDailyLog?: boolean, after?: object, limit?: number}} options
+ *   `isDailyLog` selects the sales with no event. `after` is the last sale of the previous page.
  */
 export async function listSales(
   connection,
-  {eventId, day, after, limit = SALES_PAGE_SIZE} = {},
+  {eventId, day, range, isDailyLog, after, limit = SALES_PAGE_SIZE} = {},
 ) {
   const filters = [
     ['deleted_at IS NULL'],
     eventId && ['event_id = ?', eventId],
+    isDailyLog && ['event_id IS NULL'],
     day && ['day = ?', day],
+    range && ['day BETWEEN ? AND ?', range.startDate, range.endDate],
     after && [
       '(day, sold_at, id) < (?, ?, ?)',
       after.day,

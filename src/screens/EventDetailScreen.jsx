@@ -14,7 +14,7 @@ import {useConfirmEventDelete} from '../components/events/useConfirmEventDelete'
 import {useSnackbar} from '../context/SnackbarContext';
 import {useShowError} from '../hooks/useErrorMessage';
 import {useDeleteEvent, useEvent, useStartEvent} from '../hooks/useEvents';
-import {useEventExpenses} from '../hooks/useExpenses';
+import {useExpenses} from '../hooks/useExpenses';
 import {ROUTES} from '../navigation/routes';
 
 export default function EventDetailScreen({navigation, route}) {
@@ -23,7 +23,7 @@ export default function EventDetailScreen({navigation, route}) {
   const {showSnackbar} = useSnackbar();
   const showError = useShowError();
   const eventQuery = useEvent(eventId);
-  const expensesQuery = useEventExpenses(eventId);
+  const expensesQuery = useExpenses({eventId});
   const startEvent = useStartEvent();
   const deleteEvent = useDeleteEvent();
   const confirmDelete = useConfirmEventDelete();

@@ -24,7 +24,7 @@ export default function ExpensesScreen({navigation}) {
 
   const addAction = {
     label: t('new'),
-    onPress: () => navigation.push(ROUTES.expenseEdit),
+    onPress: () => navigation.navigate(ROUTES.expenseEdit),
   };
 
   function renderMonths(months) {

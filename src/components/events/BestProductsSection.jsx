@@ -1,30 +1,23 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useProductSales} from '../../hooks/useProductSales';
 import {ROUTES} from '../../navigation/routes';
 import QueryState from '../common/QueryState';
 import RowCard from '../common/RowCard';
-import SectionHeader from '../common/SectionHeader';
 import ProductRankingRow from '../reports/ProductRankingRow';
+import SeeAllHeader from '../reports/SeeAllHeader';
 
 const VISIBLE_PRODUCT_COUNT = 5;
 
 export default function BestProductsSection({eventId}) {
   const {t} = useTranslation('events');
-  const navigation = useNavigation();
-  const title = t('detail.bestProducts');
 
   function renderProducts(products) {
     return (
       <>
-        <SectionHeader
-          title={title}
-          action={{
-            label: t('common:seeAll'),
-            'aria-label': t('common:seeAllOf', {title}),
-            onPress: () =>
-              navigation.push(ROUTES.ranking, {kind: 'products', eventId}),
-          }}
+        <SeeAllHeader
+          title={t('detail.bestProducts')}
+          route={ROUTES.ranking}
+          params={{kind: 'products', eventId}}
         />
         <RowCard>
           {products.slice(0, VISIBLE_PRODUCT_COUNT).map((product, index) => (

@@ -41,7 +41,7 @@ export default function CashCountSection({event}) {
             )
           }
           onPress={() =>
-            navigation.push(ROUTES.eventEnd, {
+            navigation.navigate(ROUTES.eventEnd, {
               eventId: event.id,
               isRecount: true,
             })

@@ -8,18 +8,14 @@ import CardList from '../common/CardList';
 import EmptyState from '../common/EmptyState';
 import QueryState from '../common/QueryState';
 import SegmentedControl from '../common/SegmentedControl';
-import Text from '../common/Text';
-import CardFeesRow from '../expenses/CardFeesRow';
-import ExpenseRow from '../expenses/ExpenseRow';
-import SaleRow from '../sales/SaleRow';
+import {getExpenseListProps} from '../expenses/expenseListProps';
+import {getSaleListProps} from '../sales/saleListProps';
 import BestProductsSection from './BestProductsSection';
 import CashCountSection from './CashCountSection';
 import EventFigures from './EventFigures';
 import EventNotes from './EventNotes';
 import EventSummaryCard from './EventSummaryCard';
 import HourlySalesCard from './HourlySalesCard';
-
-const CARD_FEES_ITEM = {id: 'cardFees'};
 
 function NoSalesState({status}) {
   const {t} = useTranslation('events', {keyPrefix: 'detail'});
@@ -51,13 +47,16 @@ function Overview({event, hourlySales}) {
 /** The body of Event detail for an event that has started or has sales. */
 export default function EventResults({event, expenses}) {
   const {t} = useTranslation('events', {keyPrefix: 'detail'});
-  const {formatDate, formatInteger} = useFormatter();
+  const {formatInteger} = useFormatter();
   const [tab, setTab] = useState('overview');
   const timingQuery = useEventTiming(event.id);
   const salesQuery = useSales({eventId: event.id});
   const {totals} = event;
-  const expenseItems =
-    totals.cardFeeMinor > 0 ? [...expenses, CARD_FEES_ITEM] : expenses;
+  const expenseListProps = getExpenseListProps({
+    expenses,
+    cardFeeMinor: totals.cardFeeMinor,
+    showsEvent: false,
+  });
 
   // One list serves all tabs, so that its header stays mounted when the tab changes.
   const getListProps = {
@@ -68,15 +67,7 @@ export default function EventResults({event, expenses}) {
       ),
     }),
     sales: timing => ({
-      items: salesQuery.data ?? [],
-      renderRow: sale => <SaleRow sale={sale} />,
-      getSection: timing.dayCount > 1 ? sale => sale.day : undefined,
-      renderSectionHeader: day => (
-        <Text role="heading" variant="bodyStrong">
-          {formatDate(day)}
-        </Text>
-      ),
-      onEndReached: salesQuery.loadMore,
+      ...getSaleListProps({salesQuery, showsDays: timing.dayCount > 1}),
       ListEmptyComponent: (
         <QueryState query={salesQuery}>
           {() => <NoSalesState status={event.status} />}
@@ -84,13 +75,7 @@ export default function EventResults({event, expenses}) {
       ),
     }),
     expenses: () => ({
-      items: expenseItems,
-      renderRow: item =>
-        item === CARD_FEES_ITEM ? (
-          <CardFeesRow amountMinor={totals.cardFeeMinor} />
-        ) : (
-          <ExpenseRow expense={item} showsEvent={false} />
-        ),
+      ...expenseListProps,
       ListEmptyComponent: (
         <EmptyState
           isInline
@@ -110,7 +95,9 @@ export default function EventResults({event, expenses}) {
     },
     {
       value: 'expenses',
-      label: t('expenses', {total: formatInteger(expenseItems.length)}),
+      label: t('expenses', {
+        total: formatInteger(expenseListProps.items.length),
+      }),
     },
   ];
 

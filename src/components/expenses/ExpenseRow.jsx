@@ -31,7 +31,7 @@ export default function ExpenseRow({expense, showsEvent = true}) {
         />
       }
       onPress={() =>
-        navigation.push(ROUTES.expenseEdit, {expenseId: expense.id})
+        navigation.navigate(ROUTES.expenseEdit, {expenseId: expense.id})
       }
     />
   );

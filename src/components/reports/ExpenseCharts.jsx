@@ -18,10 +18,7 @@ export function ExpenseCategoryChart({report}) {
   const columns = report.expenseCategories.map(({category, amountMinor}) => ({
     key: category,
     label: t(`expenses.shortCategories.${category}`),
-    title:
-      category === 'card_fees'
-        ? t('common:figures.cardFees')
-        : t(`expenses:categories.${category}`),
+    title: t(`expenses:categories.${category}`),
     value: amountMinor,
     valueText: formatter.formatAmount(amountMinor),
     valueLabel: formatCompactAmount(amountMinor, formatter),

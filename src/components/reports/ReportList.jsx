@@ -15,13 +15,13 @@ function listDayRows({days}) {
     .reverse();
 }
 
-function listEventRows({events, dailyLogTotals: totals}) {
+function listEventRows({events, range, dailyLogTotals: totals}) {
   const rows = rankEvents(events).map(event => ({...event, event}));
   const hasDailyLog = totals.saleCount > 0 || totals.expensesMinor > 0;
-  return hasDailyLog ? [...rows, {id: 'dailyLog', totals}] : rows;
+  return hasDailyLog ? [...rows, {id: 'dailyLog', range, totals}] : rows;
 }
 
-function ReportRow({day, event, totals}) {
+function ReportRow({row: {day, event, range, totals}}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDate, formatShortDate} = useFormatter();
@@ -43,7 +43,11 @@ function ReportRow({day, event, totals}) {
       title={day ? formatDate(day) : t('noEvent')}
       detail={t('saleCount', {count: totals.saleCount})}
       totals={totals}
-      onPress={day && (() => navigation.navigate(ROUTES.dayDetail, {day}))}
+      onPress={() =>
+        day
+          ? navigation.navigate(ROUTES.dayDetail, {day})
+          : navigation.navigate(ROUTES.dailyLog, {range})
+      }
     />
   );
 }
@@ -56,9 +60,7 @@ export default function ReportList({report, isByEvent, header}) {
   return (
     <CardList
       items={rows}
-      renderRow={({day, event, totals}) => (
-        <ReportRow day={day} event={event} totals={totals} />
-      )}
+      renderRow={row => <ReportRow row={row} />}
       ListHeaderComponent={
         <View style={styles.sections}>
           {header}

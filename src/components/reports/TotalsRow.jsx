@@ -19,8 +19,6 @@ export default function TotalsRow({title, detail, totals, onPress}) {
 
   return (
     <ListRow
-      accessible
-      role={onPress ? 'button' : 'group'}
       aria-label={t('rows.label', figures)}
       title={title}
       subtitle={t('rows.subtitle', figures)}
