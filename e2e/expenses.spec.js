@@ -70,6 +70,20 @@ test('filters the list down to card fees', async ({page}) => {
   await expect(getText(page, 'June 2024')).toBeHidden();
 });
 
+test('adds an expense in the category that the list shows', async ({page}) => {
+  await seedActiveEvent(page, {boothFeeMinor: 3000});
+  await openExpenses(page);
+  await getChoice(page, 'Travel').click();
+
+  await getButton(page, 'New expense').click();
+  await getField(page, 'Amount').fill('12');
+  await getButton(page, 'Save expense').click();
+
+  await expect(page.getByRole('button', {name: /^Travel/})).toContainText(
+    '$12.00',
+  );
+});
+
 test('deletes an edited expense without asking to discard', async ({page}) => {
   await runQuery(page, 'saveExpense', {
     amountMinor: 1200,

@@ -64,6 +64,24 @@ test('ended event', async ({demoPage: page, captureState}) => {
   await captureState('event-repeat');
 });
 
+test('changing an ended event', async ({demoPage: page, captureState}) => {
+  await openEvent(page, /Old Town/);
+
+  await page.getByRole('button', {name: /counted/}).click();
+  await getButton(page, 'Save count').waitFor();
+  await captureState('event-recount');
+  await getButton(page, 'Close').click();
+
+  await openEventOption(page, 'Start again');
+  await getButton(page, 'End it and start').waitFor();
+  await captureState('event-start-again');
+  await getButton(page, 'Cancel').click();
+
+  await openEventOption(page, 'Edit event');
+  await getField(page, 'Name').waitFor();
+  await captureState('event-edit');
+});
+
 test('planned event', async ({demoPage: page, captureState}) => {
   await openEvent(page, /Riverside.*Booth fee/);
   await expect(getText(page, 'What to bring')).toBeVisible();
@@ -91,7 +109,7 @@ test('first event', async ({page, captureState}) => {
   await captureState('event-invalid');
 
   await getField(page, 'Name').fill('Harvest Fair');
-  await getField(page, 'Booth fee').fill('');
+  await getField(page, 'Booth fee').fill('30');
   await getButton(page, 'Save event').click();
   await expect(getText(page, 'Nothing to go on yet')).toBeVisible();
   await captureState('event-planned-empty');
@@ -101,6 +119,7 @@ test('first event', async ({page, captureState}) => {
   await expect(getText(page, 'No sales yet')).toBeVisible();
   await captureState('event-no-sales');
 
+  await runQuery(page, 'updateEvent', {id, boothFeeMinor: 0});
   await getChoice(page, 'Expenses 0').click();
   await captureState('event-no-expenses');
 

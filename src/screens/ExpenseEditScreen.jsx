@@ -23,7 +23,7 @@ import {
 export default function ExpenseEditScreen({navigation, route}) {
   const {t} = useTranslation('expenses');
   const today = useCurrentDate();
-  const {expenseId, eventId, date = today} = route.params ?? {};
+  const {expenseId, eventId, category, date = today} = route.params ?? {};
   const formatter = useFormatter();
   const confirm = useConfirm();
   const showError = useShowError();
@@ -95,7 +95,7 @@ export default function ExpenseEditScreen({navigation, route}) {
               key={expenseId}
               confirmsDiscard={!isDeleted}
               initialValues={formatExpenseValues(
-                expense ?? {eventId, date},
+                expense ?? {eventId, category, date},
                 formatter,
               )}
               onOpenBoothFee={id => navigation.setParams({expenseId: id})}

@@ -24,7 +24,10 @@ export default function ExpensesScreen({navigation}) {
 
   const addAction = {
     label: t('new'),
-    onPress: () => navigation.navigate(ROUTES.expenseEdit),
+    onPress: () =>
+      navigation.navigate(ROUTES.expenseEdit, {
+        category: category === CARD_FEES_CATEGORY ? null : category,
+      }),
   };
 
   function renderMonths(months) {

@@ -10,6 +10,7 @@ import FigureRow from '../common/FigureRow';
 import QueryState from '../common/QueryState';
 import RowCard from '../common/RowCard';
 import SectionHeader from '../common/SectionHeader';
+import Text from '../common/Text';
 import ExpenseRow from '../expenses/ExpenseRow';
 import EventNotes from './EventNotes';
 import EventSummaryCard from './EventSummaryCard';
@@ -42,6 +43,11 @@ function PlanHeader({event, plan}) {
             },
           ]}
         />
+        {plan.salesNeededMinor === null && (
+          <Text variant="caption" color="textSecondary">
+            {t('noMargin')}
+          </Text>
+        )}
       </EventSummaryCard>
       <EventNotes notes={event.notes} />
       <SectionHeader

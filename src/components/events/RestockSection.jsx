@@ -21,7 +21,9 @@ export default function RestockSection({eventId}) {
         key={product.id}
         left={<ProductPicture product={product} />}
         title={product.name}
-        subtitle={t('soldHere', {quantity: formatInteger(soldCount)})}
+        subtitle={t(soldCount > 0 ? 'soldHere' : 'soldNone', {
+          quantity: formatInteger(soldCount),
+        })}
         right={<StockBadge product={product} />}
       />
     );
