@@ -96,6 +96,21 @@ describe('push', () => {
     expect(pushes.map(({sales}) => sales.length)).toEqual([25, 50, 25]);
   });
 
+  test('sends a failed page again although the page after it was accepted', async () => {
+    const {phone} = await addPhoneWithSales(600);
+    phone.intercept = (config, send) =>
+      config.url === '/sync/push' && JSON.parse(config.data).products.length > 0
+        ? Promise.reject(createNetworkError())
+        : send();
+    await phone.signIn();
+    phone.intercept = null;
+
+    await phone.sync.syncNow();
+
+    const secondPhone = await fixture.addSignedInPhone();
+    expect(await listSaleIds(secondPhone)).toHaveLength(600);
+  });
+
   test('reports progress', async () => {
     const {phone} = await addPhoneWithSales(600);
     const getReports = recordProgress(phone);

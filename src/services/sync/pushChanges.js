@@ -34,16 +34,9 @@ function describeRejections(page, rejections) {
   );
 }
 
-async function readNextBatch(database, {nextPosition}, pageSize) {
-  if (!nextPosition) {
-    return null;
-  }
-  await yieldToEventLoop();
-  return database.read(readPushPage, nextPosition, pageSize);
-}
-
 /**
- * Pushes each dirty record once. The next page is read while the current one is in flight.
+ * Pushes each dirty record once. Two pages are in flight, so that the server parses one while it
+ * stores the other. After a failure, each page has the connection to itself.
  *
  * @param {import('./runSync').Run} run
  * @returns {Promise<RejectedRecord[]>}
@@ -59,34 +52,62 @@ export async function pushChanges({
   if (totalCount === 0) {
     return [];
   }
-  const rejectedRecords = [];
-  let completedCount = 0;
   let pageSize = isRetry ? RETRY_PAGE_SIZE : MAX_PAGE_SIZE;
   let batch = await database.read(readPushPage, FIRST_PUSH_POSITION, pageSize);
-  while (batch?.rootCount > 0 || (batch?.isUserDirty && completedCount === 0)) {
-    if (batch.nextPosition || completedCount > 0) {
+  const hasSeveralPages = batch.nextPosition !== null;
+  const maxPendingCount = isRetry ? 1 : 2;
+  const pendingPushes = [];
+  const rejectedRecords = [];
+  let completedCount = 0;
+
+  function reportProgress() {
+    if (hasSeveralPages) {
       onProgress({
         direction: 'upload',
         completedCount: Math.min(completedCount, totalCount),
         totalCount,
       });
     }
-    pageSize = Math.min(pageSize * 2, MAX_PAGE_SIZE);
-    const [response, nextBatch] = await Promise.all([
-      api.pushRecords(credentials, batch.page),
-      readNextBatch(database, batch, pageSize),
-    ]);
+  }
+
+  function startPush({page, rootCount}) {
+    const request = api.pushRecords(credentials, page);
+    // A rejection is handled in finishOldestPush.
+    request.catch(() => {});
+    pendingPushes.push({page, rootCount, request});
+  }
+
+  async function finishOldestPush() {
+    const {page, rootCount, request} = pendingPushes.shift();
+    const response = await request;
     await database.writeAs(
       WriteSource.DEVICE,
       markPageAccepted,
-      batch.page,
+      page,
       response.acceptedIds,
     );
-    rejectedRecords.push(
-      ...describeRejections(batch.page, response.rejectedRecords),
-    );
-    completedCount += batch.rootCount;
-    batch = nextBatch;
+    rejectedRecords.push(...describeRejections(page, response.rejectedRecords));
+    completedCount += rootCount;
+    reportProgress();
+  }
+
+  reportProgress();
+  if (batch.rootCount > 0 || batch.isUserDirty) {
+    startPush(batch);
+  }
+  while (batch.nextPosition) {
+    await yieldToEventLoop();
+    if (pendingPushes.length === maxPendingCount) {
+      await finishOldestPush();
+    }
+    pageSize = Math.min(pageSize * 2, MAX_PAGE_SIZE);
+    batch = await database.read(readPushPage, batch.nextPosition, pageSize);
+    if (batch.rootCount > 0) {
+      startPush(batch);
+    }
+  }
+  while (pendingPushes.length > 0) {
+    await finishOldestPush();
   }
   return rejectedRecords;
 }
