@@ -30,6 +30,8 @@ const VIOLATION_QUERIES = {
   'an event has at most one booth fee': `SELECT event_id FROM expenses
     WHERE category = 'booth_fee' AND event_id IS NOT NULL AND deleted_at IS NULL
     GROUP BY event_id HAVING count(*) > 1`,
+  "a booth fee has its event's date": `SELECT expenses.id FROM expenses JOIN events ON events.id = event_id
+    WHERE category = 'booth_fee' AND expenses.deleted_at IS NULL AND expenses.date != events.date`,
   'no sale refers to a deleted product': `SELECT sale_id FROM sale_lines
     JOIN sales ON sales.id = sale_id WHERE deleted_at IS NULL AND product_id IS NOT NULL
     AND product_id NOT IN (SELECT id FROM products WHERE deleted_at IS NULL)`,

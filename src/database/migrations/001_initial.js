@@ -107,6 +107,8 @@ export default [
   ) STRICT, WITHOUT ROWID`,
   'CREATE INDEX expenses_by_date ON expenses (date) WHERE deleted_at IS NULL',
   'CREATE INDEX expenses_by_event ON expenses (event_id) WHERE deleted_at IS NULL',
+  `CREATE INDEX expenses_booth_fees ON expenses (event_id, date)
+    WHERE category = 'booth_fee' AND deleted_at IS NULL`,
   'CREATE INDEX expenses_dirty ON expenses (id) WHERE dirty',
 
   `CREATE TABLE stock_moves (

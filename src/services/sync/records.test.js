@@ -10,6 +10,7 @@ import {
 } from '../../../test/factories';
 import {
   addPhonePair,
+  addSales,
   interceptResponse,
   listSaleIds,
   setUpPhones,
@@ -245,6 +246,38 @@ describe('reconciliation', () => {
     expect(
       await first.database.read(findRecord, EVENTS, eventId),
     ).toMatchObject({status: 'ended', deletedAt: null});
+  });
+
+  test('moves a booth fee that one phone edited while the other moved its event', async () => {
+    const id = await addEvent(first.database, {boothFeeMinor: 3000});
+    await syncPhones(first, second);
+    await goOffline();
+    await first.database.write(updateEvent, {id, date: '2027-07-03'});
+    second.clock.advanceTime(HOUR_MS);
+    await second.database.write(updateEvent, {id, boothFeeMinor: 4000});
+    await syncPhones(first, second);
+
+    expect(
+      await first.database.read(selectRecords, EXPENSES, ''),
+    ).toMatchObject([{amountMinor: 4000, date: '2027-07-03'}]);
+  });
+
+  test("keeps a booth fee's new amount that arrives a page after its event's new date", async () => {
+    const id = await addEvent(first.database, {boothFeeMinor: 3000});
+    await syncPhones(first, second);
+    await first.setOnline(false);
+    first.clock.advanceTime(HOUR_MS);
+    const changes = {date: '2027-07-03', boothFeeMinor: 4000};
+    await first.database.write(updateEvent, {id, ...changes});
+    await addSales(first, product, 30);
+    await first.sync.waitUntilIdle();
+    second.clock.advanceTime(2 * HOUR_MS);
+    interceptResponse(first, '/sync/push', second.sync.syncNow);
+    await syncPhones(first, second);
+
+    expect(
+      await second.database.read(selectRecords, EXPENSES, ''),
+    ).toMatchObject([{amountMinor: 4000, date: '2027-07-03'}]);
   });
 
   test('two phones that enter a booth fee end with one expense', async () => {
