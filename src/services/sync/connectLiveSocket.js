@@ -1,5 +1,6 @@
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 60_000;
+const SIGNAL_TIMEOUT_MS = 10_000;
 
 /**
  * Keeps the live socket open, reconnecting with exponential backoff.
@@ -7,15 +8,18 @@ const MAX_RECONNECT_DELAY_MS = 60_000;
  * @param {import('../../api/createApi').Api} api
  * @param {string} token
  * @param {{onSignal: (syncedAt: string) => void, onUnauthorized: () => void}} handlers
- * @returns {() => void} Disconnects.
  */
 export function connectLiveSocket(api, token, {onSignal, onUnauthorized}) {
   let delayMs = MIN_RECONNECT_DELAY_MS;
-  let timer = null;
+  let reconnectTimer = null;
+  let signalTimer = null;
+  let lastSyncedAt = null;
   let closeSocket = null;
 
   function handleSignal(syncedAt) {
     delayMs = MIN_RECONNECT_DELAY_MS;
+    lastSyncedAt = syncedAt;
+    clearTimeout(signalTimer);
     onSignal(syncedAt);
   }
 
@@ -25,20 +29,35 @@ export function connectLiveSocket(api, token, {onSignal, onUnauthorized}) {
       return;
     }
     // The jitter spreads the reconnections that follow a server restart.
-    timer = setTimeout(openSocket, delayMs * (0.5 + Math.random() / 2));
+    reconnectTimer = setTimeout(connect, delayMs * (0.5 + Math.random() / 2));
     delayMs = Math.min(delayMs * 2, MAX_RECONNECT_DELAY_MS);
   }
 
-  function openSocket() {
+  function connect() {
+    disconnect();
     closeSocket = api.openLiveSocket(token, {
       onSignal: handleSignal,
       onClose: handleClose,
     });
   }
 
-  openSocket();
-  return () => {
-    clearTimeout(timer);
-    closeSocket();
-  };
+  function disconnect() {
+    clearTimeout(reconnectTimer);
+    clearTimeout(signalTimer);
+    closeSocket?.();
+  }
+
+  /**
+   * A connection that the server dropped while the phone had no coverage never reports a close.
+   * It is detected, and replaced, when it fails to signal a cursor that a pull has returned.
+   */
+  function expectSignal(syncedAt) {
+    clearTimeout(signalTimer);
+    if (syncedAt !== lastSyncedAt) {
+      signalTimer = setTimeout(connect, SIGNAL_TIMEOUT_MS);
+    }
+  }
+
+  connect();
+  return {expectSignal, disconnect};
 }

@@ -132,8 +132,13 @@ export function createSyncService({
   // The account service calls the functions below.
 
   async function start() {
-    await retrySchedule.load();
-    setState({lastSyncAt: await settingsStore.getItem(LAST_SYNC_KEY)});
+    // Sync works without these values, so an unreadable settings store must not prevent it.
+    await Promise.allSettled([
+      retrySchedule.load(),
+      settingsStore
+        .getItem(LAST_SYNC_KEY)
+        .then(lastSyncAt => setState({lastSyncAt})),
+    ]);
     await refreshState();
     unsubscribers = [
       database.subscribe(handleCommit),

@@ -49,7 +49,7 @@ export function createSyncSession({
   // Null unless the last run succeeded, so that any signal starts a run after a failure.
   let cursor = null;
   let signaledCursor = null;
-  let disconnectSocket = null;
+  let liveSocket = null;
 
   function handleUnauthorized() {
     close();
@@ -67,6 +67,7 @@ export function createSyncSession({
         onProgress: progress => onStateChange({progress}),
       });
       cursor = result.cursor;
+      liveSocket?.expectSignal(cursor);
       onStateChange({rejectedRecords: result.rejectedRecords});
       photoSync.requestTransfers();
       return {status: SyncStatus.SYNCED, error: null};
@@ -117,13 +118,13 @@ export function createSyncSession({
 
   function setLive(isLive) {
     if (isLive && !signal.aborted) {
-      disconnectSocket ??= connectLiveSocket(api, token, {
+      liveSocket ??= connectLiveSocket(api, token, {
         onSignal: handleSignal,
         onUnauthorized: handleUnauthorized,
       });
     } else {
-      disconnectSocket?.();
-      disconnectSocket = null;
+      liveSocket?.disconnect();
+      liveSocket = null;
     }
   }
 

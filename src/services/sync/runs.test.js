@@ -66,6 +66,16 @@ describe('a run', () => {
     expect(await takeRequestUrls()).toEqual(['/sync/pull']);
   });
 
+  test('follows a local write when the settings store was unreadable at launch', async () => {
+    phone.settingsStore.getItem = () => Promise.reject(new Error('EIO'));
+    await phone.restart();
+    await takeRequestUrls();
+
+    await addExpense(phone.database);
+
+    expect(await takeRequestUrls()).toEqual(['/sync/push', '/sync/pull']);
+  });
+
   test('is followed by one more, however many triggers arrive during it', async () => {
     await Promise.all([1, 2, 3, 4].map(phone.sync.syncNow));
 
@@ -224,6 +234,26 @@ describe('the live socket', () => {
     await jest.advanceTimersByTimeAsync(1000);
 
     expect(phone.sockets).toHaveLength(2);
+  });
+
+  test('reconnects when it has not signaled a push after 10 seconds', async () => {
+    receiveSignal(await phone.database.read(getSyncCursor));
+    await addExpense(phone.database);
+    await phone.sync.waitUntilIdle();
+
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(phone.sockets.map(socket => socket.isClosed)).toEqual([true, false]);
+  });
+
+  test('stays open when it signals a push after the run', async () => {
+    await addExpense(phone.database);
+    await phone.sync.waitUntilIdle();
+
+    receiveSignal(await phone.database.read(getSyncCursor));
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(phone.sockets.map(socket => socket.isClosed)).toEqual([false]);
   });
 
   test('removes the token when the server refuses it', async () => {
