@@ -83,6 +83,22 @@ test('keeps unsynced changes when the vendor declines to lose them', async ({
   await expect(getProductButton(page, 'Honey jar')).toBeVisible();
 });
 
+test('erases unsynced changes with "Sign out anyway"', async ({
+  page,
+  context,
+}) => {
+  await openSignedIn(page, createEmail());
+  await context.setOffline(true);
+  await seedProduct(page);
+  await startAction(page, 'Sign out');
+  await answerDialog(page, 'Sign out');
+
+  await answerDialog(page, 'Sign out anyway');
+
+  await getButton(page, 'Use without account').click();
+  await expectNoRecords(page);
+});
+
 test('deletes the cloud records and the phone’s with "Delete everything"', async ({
   page,
 }) => {
@@ -156,6 +172,30 @@ test.describe('after a 401', () => {
     await expect(getSignInHeading(page)).toBeHidden();
     await page.getByRole('button', {name: /^(Back|Close)$/}).click();
     await expect(getSignInHeading(page)).toBeVisible();
+  });
+
+  test('opens Sign-in only once a sheet is closed', async ({page}) => {
+    await page.clock.install();
+    await openWithSale(page);
+    await getButton(page, 'Amount').click();
+
+    await expireSession(page);
+
+    await page.clock.fastForward(60_000);
+    await expect(getSignInHeading(page)).toBeHidden();
+    await getButton(page, 'Close').click({position: {x: 8, y: 8}});
+    await expect(getSignInHeading(page)).toBeVisible();
+  });
+
+  test('signs out only after a warning about the backup', async ({page}) => {
+    await openWithSale(page);
+    await expireSession(page);
+    await getButton(page, 'Not now').click();
+    await startAction(page, 'Sign out');
+
+    await answerDialog(page, 'Erase and sign out');
+
+    await expect(getButton(page, 'Use without account')).toBeVisible();
   });
 
   test('goes on selling when Sign-in is dismissed', async ({page}) => {

@@ -71,6 +71,30 @@ test('keeps the code for a retry when the server is unreachable', async ({
   await expect(page.getByRole('tab', {name: 'Today'})).toBeVisible();
 });
 
+test.describe('while the server does not answer', () => {
+  test.beforeEach(async ({page}) => {
+    await page.route(`${API_URL}/auth/code`, () => {});
+    await page.goto('/');
+    await getField(page, 'E-mail address').fill('stall@example.com');
+    await getButton(page, 'Send me a code').click();
+  });
+
+  test('times out and keeps the address', async ({page}) => {
+    await expect(page.getByText('Couldn’t reach Awning')).toBeVisible({
+      timeout: 60_000,
+    });
+    await expect(getField(page, 'E-mail address')).toHaveValue(
+      'stall@example.com',
+    );
+  });
+
+  test('opens Today with "Use without account"', async ({page}) => {
+    await getButton(page, 'Use without account').click();
+
+    await expect(page.getByRole('tab', {name: 'Today'})).toBeVisible();
+  });
+});
+
 test('says how long to wait after too many requests', async ({page}) => {
   await page.goto('/');
   await failRequests(page, '/auth/code', {

@@ -83,6 +83,10 @@ test('sync problems', async ({page, secondPage, context, captureState}) => {
   await getButton(page, 'Not now').click();
   await waitForSyncStatus(page, 'Not synced — sign in again');
   await captureState('settings-expired');
+
+  await getButton(page, 'Sign out').click();
+  await getButton(page, 'Erase and sign out').click({trial: true});
+  await captureState('settings-sign-out-expired');
 });
 
 test('sign-out and account deletion', async ({page, context, captureState}) => {

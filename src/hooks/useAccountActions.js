@@ -55,16 +55,43 @@ export function useAccountActions() {
     });
   }
 
-  async function signOut() {
-    if (!(await confirmStep('signOut', {isDestructive: false}))) {
-      return;
+  function isExpired() {
+    return account.getState().status === AccountStatus.EXPIRED;
+  }
+
+  /** Resolves to the consent that lets a refused sign-out proceed, or to false. */
+  async function requestConsent({outcome, unsyncedCount}) {
+    if (outcome === Outcome.SESSION_EXPIRED) {
+      const isConfirmed = await confirmStep('expiredSignOut', {
+        isFollowUp: true,
+      });
+      return isConfirmed && {allowsExpiredSession: true};
     }
-    let result = await runAction('signOut');
-    while (
-      result?.outcome === Outcome.UNSYNCED_CHANGES &&
-      (await confirmLoss(result.unsyncedCount))
-    ) {
-      result = await runAction('signOut', result.unsyncedCount);
+    const isConfirmed =
+      outcome === Outcome.UNSYNCED_CHANGES &&
+      (await confirmLoss(unsyncedCount));
+    return isConfirmed && {confirmedCount: unsyncedCount};
+  }
+
+  async function attemptSignOut(consent) {
+    const result = await runAction('signOut', consent);
+    if (result) {
+      await resumeSignOut(result, consent);
+    }
+  }
+
+  async function resumeSignOut(result, consent) {
+    const addedConsent = await requestConsent(result);
+    if (addedConsent) {
+      await attemptSignOut({...consent, ...addedConsent});
+    }
+  }
+
+  async function signOut() {
+    if (isExpired()) {
+      await resumeSignOut({outcome: Outcome.SESSION_EXPIRED}, {});
+    } else if (await confirmStep('signOut', {isDestructive: false})) {
+      await attemptSignOut({});
     }
   }
 
@@ -93,7 +120,7 @@ export function useAccountActions() {
   }
 
   async function deleteAccount() {
-    if (account.getState().status === AccountStatus.EXPIRED) {
+    if (isExpired()) {
       await showDeletionFailure({outcome: Outcome.SESSION_EXPIRED});
       return;
     }

@@ -8,6 +8,7 @@ export const Outcome = {
   /** No connection, a timeout, a captive portal or a server fault. */
   UNREACHABLE: 'unreachable',
   INVALID_EMAIL: 'invalidEmail',
+  MAIL_UNAVAILABLE: 'mailUnavailable',
   INVALID_CODE: 'invalidCode',
   /** The state's `codeLock` holds the end time. */
   CODE_LOCKED: 'codeLocked',
@@ -30,7 +31,7 @@ export const Outcome = {
 const OUTCOMES_BY_ERROR_CODE = {
   invalid_email: Outcome.INVALID_EMAIL,
   invalid_code: Outcome.INVALID_CODE,
-  code_locked: Outcome.CODE_LOCKED,
+  mail_unavailable: Outcome.MAIL_UNAVAILABLE,
   unauthorized: Outcome.SESSION_EXPIRED,
 };
 

@@ -4,6 +4,7 @@ import {AccountStatus} from './AccountStatus';
 import {createSettingsActions} from './createSettingsActions';
 import {createSignInActions} from './createSignInActions';
 import {createTokenSession} from './createTokenSession';
+import {createWelcomeActions} from './createWelcomeActions';
 import {convertErrorToResult, Outcome} from './Outcome';
 
 /**
@@ -30,8 +31,8 @@ const INITIAL_STATE = {
 };
 
 /**
- * Sign-in, sign-out and the other changes of ownership. Actions run one at a time. Each resolves
- * to `{outcome}`, and rejects only for a storage failure or a RuleError.
+ * Sign-in, sign-out and the other changes of ownership, which run one at a time. Each action
+ * resolves to `{outcome}`, and rejects only for a storage failure or a RuleError.
  */
 export function createAccountService(services) {
   const {database, photos, sync} = services;
@@ -105,6 +106,7 @@ export function createAccountService(services) {
   return {
     getState: store.getState,
     subscribe: store.subscribe,
+    ...createWelcomeActions(context),
     ...Object.fromEntries(queuedActions),
   };
 }

@@ -20,11 +20,17 @@ export function createSettingsActions(context) {
    * Syncs, erases the phone and revokes the token. The token is revoked last, so that it can
    * still upload a sale that stopped the erase.
    *
-   * @param {number} [confirmedCount] The `unsyncedCount` that the vendor agreed to lose.
+   * @param {object} [consent]
+   * @param {number} [consent.confirmedCount] The `unsyncedCount` that the vendor agreed to lose.
+   * @param {boolean} [consent.allowsExpiredSession] A refused token can mean that the account was
+   *   deleted, and then even the synced records exist only on this phone.
    */
-  async function signOut(confirmedCount = 0) {
+  async function signOut({confirmedCount = 0, allowsExpiredSession} = {}) {
     const token = session.getToken();
-    await sync.syncNow();
+    const status = await sync.syncNow();
+    if (status === SyncStatus.OFF && !allowsExpiredSession) {
+      return {outcome: Outcome.SESSION_EXPIRED};
+    }
     await sync.waitForPhotoUploads();
     await eraseDevice(context, confirmedCount);
     session.revoke(token);

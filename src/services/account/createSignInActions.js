@@ -4,25 +4,21 @@ import {
   assignOwner,
   countUnsyncedChanges,
   getOwner,
-  markWelcomePassed,
   setCodeLock,
 } from '../../queries/account';
 import {eraseDevice} from './eraseDevice';
 import {Outcome} from './Outcome';
+
+// The fifth wrong code is an invalid_code that has a Retry-After header.
+function isCodeLockError({code, retryAfterMs}) {
+  return ['invalid_code', 'code_locked'].includes(code) && retryAfterMs > 0;
+}
 
 /** @param {import('./createAccountService').AccountContext} context */
 export function createSignInActions(context) {
   const {api, database, session, store} = context;
   // A verified sign-in that waits for the vendor's decision. It is never stored.
   let pendingSignIn = null;
-
-  function skipWelcome() {
-    return database.writeAs(WriteSource.DEVICE, markWelcomePassed);
-  }
-
-  async function requestCode(email) {
-    await api.requestCode(normalizeEmail(email));
-  }
 
   function isCodeLocked(email) {
     const {codeLock} = store.getState();
@@ -60,8 +56,7 @@ export function createSignInActions(context) {
     try {
       pendingSignIn = {...(await api.verifyCode(email, code)), email};
     } catch (error) {
-      // The fifth wrong code is an invalid_code that has a Retry-After header.
-      if (!error.retryAfterMs || error.code === 'rate_limited') {
+      if (!isCodeLockError(error)) {
         throw error;
       }
       const lockedUntil = database.getTime() + error.retryAfterMs;
@@ -96,8 +91,6 @@ export function createSignInActions(context) {
   }
 
   return {
-    skipWelcome,
-    requestCode,
     verifyCode,
     keepRecordsAndSignIn,
     eraseAndSignIn,

@@ -20,10 +20,12 @@ export async function eraseDevice(context, confirmedCount) {
     context.onErase();
   });
 
-  // Everything that is stored outside the database's tables is removed here.
-  await context.photos.reconcileFiles();
-  await sync.resetState();
-  await context.exportFiles.deleteAll();
-  await settingsStore.removeItem(CACHED_CURRENCY_KEY);
-  await database.read(compactDatabase);
+  // Everything that is stored outside the tables. In parallel, so that one failure skips no step.
+  await Promise.all([
+    context.photos.reconcileFiles(),
+    context.exportFiles.deleteAll(),
+    sync.resetState(),
+    settingsStore.removeItem(CACHED_CURRENCY_KEY),
+    database.read(compactDatabase),
+  ]);
 }

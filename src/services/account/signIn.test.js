@@ -56,6 +56,20 @@ describe('a fresh install', () => {
     expect(phone.requestUrls).toEqual([]);
   });
 
+  test.each(['requestCode', 'verifyCode'])(
+    'does not make "Use without account" wait for a slow %s',
+    async action => {
+      jest.useFakeTimers();
+      fixture.server.delayMs = 9000;
+      phone.account[action](TEST_EMAIL, '000000');
+
+      await phone.account.skipWelcome();
+
+      expect(phone.account.getState().hasPassedWelcome).toBe(true);
+      await jest.advanceTimersByTimeAsync(9000);
+    },
+  );
+
   test('discards a token that the keychain kept from an earlier install', async () => {
     const {sessionStore} = await fixture.addPhone({
       sessionStore: createFakeSessionStore('old'),
@@ -117,6 +131,34 @@ describe('a fresh install', () => {
     await enterWrongCodes(1);
 
     expect(phone.requestUrls).toHaveLength(6);
+  });
+
+  test('stores the remaining time of a lock that another phone caused', async () => {
+    fixture.server.failure = buildErrorResponse(429, 'code_locked', {
+      'retry-after': '180',
+    });
+
+    await phone.signIn();
+
+    expect(phone.account.getState().codeLock.lockedUntil).toBe(
+      Date.parse('2027-06-12T12:03:00.000Z'),
+    );
+  });
+
+  test('does not take an outage with a Retry-After header for a lock', async () => {
+    fixture.server.failure = buildErrorResponse(503, 'database_unavailable', {
+      'retry-after': '30',
+    });
+
+    expect(await phone.signIn()).toEqual({outcome: 'unreachable'});
+  });
+
+  test('tells a mail outage from a missing connection', async () => {
+    fixture.server.failure = buildErrorResponse(503, 'mail_unavailable');
+
+    expect(await phone.account.requestCode(TEST_EMAIL)).toEqual({
+      outcome: 'mailUnavailable',
+    });
   });
 
   test('reports a rate limit with its duration', async () => {

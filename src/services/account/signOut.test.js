@@ -127,7 +127,9 @@ describe('signing out', () => {
   test('erases the unsynced changes that the vendor confirmed', async () => {
     await sellOffline(first);
 
-    expect(await first.account.signOut(1)).toEqual({outcome: 'done'});
+    expect(await first.account.signOut({confirmedCount: 1})).toEqual({
+      outcome: 'done',
+    });
     expect(await listSaleIds(first)).toEqual([]);
   });
 
@@ -135,10 +137,35 @@ describe('signing out', () => {
     await sellOffline(first);
     await sellOffline(first);
 
-    expect(await first.account.signOut(1)).toEqual({
+    expect(await first.account.signOut({confirmedCount: 1})).toEqual({
       outcome: 'unsyncedChanges',
       unsyncedCount: 2,
     });
+  });
+
+  test('asks before it erases the last copy of a deleted account', async () => {
+    const sale = await addSale(first.database, product);
+    await first.sync.waitUntilIdle();
+    await second.account.deleteAccount({keepRecords: false});
+
+    expect(await first.account.signOut()).toEqual({outcome: 'sessionExpired'});
+    expect(await listSaleIds(first)).toEqual([sale.id]);
+  });
+
+  test('erases a phone whose token was refused once the vendor agrees', async () => {
+    fixture.server.revokeTokens();
+
+    await first.account.signOut({allowsExpiredSession: true});
+
+    expect(await first.database.read(listProducts)).toEqual([]);
+  });
+
+  test('removes the exports even if the settings store fails', async () => {
+    first.settingsStore.removeItem = () => Promise.reject(new Error('EIO'));
+    const deleteAll = jest.spyOn(first.exportFiles, 'deleteAll');
+
+    await expect(first.account.signOut()).rejects.toThrow('EIO');
+    expect(deleteAll).toHaveBeenCalledTimes(1);
   });
 
   test('keeps a sale that is saved between its sync and its erase', async () => {
