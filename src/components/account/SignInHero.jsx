@@ -32,8 +32,8 @@ export default function SignInHero({title, message}) {
 }
 
 const styles = StyleSheet.create({
-  hero: {alignItems: 'center', gap: 20},
-  spacious: {paddingVertical: 16},
+  hero: {paddingBottom: 8, alignItems: 'center', gap: 20},
+  spacious: {paddingTop: 16, paddingBottom: 16},
   text: {gap: 6},
   message: {fontFamily: FONTS.medium},
 });

@@ -18,15 +18,17 @@ const IDLE_DETAIL_KEYS = {
   [SyncStatus.SYNCING]: 'checking',
 };
 
-function getDetail({status, progress, pendingCount}, t, {formatInteger}) {
+function getDetail({status, progress, pendingCount}, kind, t, {formatInteger}) {
   if (progress) {
     return t(`progress.${progress.direction}`, {
       completed: formatInteger(progress.completedCount),
       total: formatInteger(progress.totalCount ?? 0),
     });
   }
+  // After a run that synced every record, only photos can be waiting.
+  const pendingKey = kind === SyncStatus.SYNCED ? 'pendingPhotos' : 'pending';
   return pendingCount > 0
-    ? t('pending', {
+    ? t(pendingKey, {
         count: pendingCount,
         countText: formatInteger(pendingCount),
       })
@@ -50,7 +52,7 @@ export default function SyncStatusRow({onSignIn}) {
             {label}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {getDetail(syncState, t, formatter)}
+            {getDetail(syncState, kind, t, formatter)}
           </Text>
         </View>
         {kind === AccountStatus.EXPIRED ? (
