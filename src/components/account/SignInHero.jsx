@@ -5,6 +5,7 @@ import StallIllustration from '../common/StallIllustration';
 import Text from '../common/Text';
 
 const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
+const MIN_HEIGHT_FOR_CENTERING = 1000;
 
 /** The illustration is left out where it would push the form's buttons off the screen. */
 export default function SignInHero({title, message}) {
@@ -12,8 +13,14 @@ export default function SignInHero({title, message}) {
   const isKeyboardVisible = useIsKeyboardVisible();
   const isSpacious =
     height >= MIN_HEIGHT_FOR_ILLUSTRATION && !isKeyboardVisible;
+  const isCentered = height >= MIN_HEIGHT_FOR_CENTERING;
   return (
-    <View style={[styles.hero, isSpacious && styles.spacious]}>
+    <View
+      style={[
+        styles.hero,
+        isSpacious && styles.spacious,
+        isCentered && styles.centered,
+      ]}>
       {isSpacious && <StallIllustration />}
       <View style={styles.text}>
         <Text role="heading" variant="display" align="center">
@@ -34,6 +41,7 @@ export default function SignInHero({title, message}) {
 const styles = StyleSheet.create({
   hero: {paddingBottom: 8, alignItems: 'center', gap: 20},
   spacious: {paddingTop: 16, paddingBottom: 16},
+  centered: {marginTop: 'auto'},
   text: {gap: 6},
   message: {fontFamily: FONTS.medium},
 });

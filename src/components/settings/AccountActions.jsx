@@ -1,16 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {ActivityIndicator, useTheme} from 'react-native-paper';
 import {useAccountActions} from '../../hooks/useAccountActions';
 import {useAccountState} from '../../hooks/useSessionState';
-import Dialog from '../common/Dialog';
 import ListRow from '../common/ListRow';
 import RowCard from '../common/RowCard';
 import SectionHeader from '../common/SectionHeader';
+import PendingActionDialog from './PendingActionDialog';
 
 export default function AccountActions() {
   const {t} = useTranslation('settings');
-  const {colors} = useTheme();
   const hasAccount = useAccountState(state => state.email !== null);
   const {pendingAction, signOut, deleteAccount, eraseData} =
     useAccountActions();
@@ -35,21 +32,7 @@ export default function AccountActions() {
           onPress={hasAccount ? deleteAccount : eraseData}
         />
       </RowCard>
-      {/* It cannot be dismissed, so that no sale is made on a phone that is about to be erased. */}
-      {pendingAction && (
-        <Dialog title={t(`account:pending.${pendingAction}`)} actions={[]}>
-          <ActivityIndicator
-            aria-hidden
-            size={32}
-            color={colors.accent}
-            style={styles.spinner}
-          />
-        </Dialog>
-      )}
+      {pendingAction && <PendingActionDialog action={pendingAction} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: {marginTop: 12},
-});
