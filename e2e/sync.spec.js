@@ -29,6 +29,20 @@ async function openTwoPhones(page, secondPage) {
   await getProductButton(secondPage, 'Honey jar').waitFor();
 }
 
+/** Returns a function that waits until the live socket has signaled the phone's cursor. */
+function trackSignals(page) {
+  let syncedAt = null;
+  page.on('websocket', socket =>
+    socket.on('framereceived', ({payload}) => {
+      ({syncedAt} = JSON.parse(payload));
+    }),
+  );
+  const readCursor = () =>
+    page.evaluate(() => globalThis.readQuery('getSyncCursor'));
+  return () =>
+    expect.poll(async () => (await readCursor()) === syncedAt).toBe(true);
+}
+
 test('acceptance 9: an offline sale syncs after reconnecting and reaches a second phone', async ({
   page,
   secondPage,
@@ -65,7 +79,9 @@ test('shows a sale on the other phone without anyone touching it', async ({
 test('sends no requests from idle phones', async ({page, secondPage}) => {
   const phones = [page, secondPage];
   await Promise.all(phones.map(phone => phone.clock.install()));
+  const signalWaits = phones.map(trackSignals);
   await openTwoPhones(page, secondPage);
+  await Promise.all(signalWaits.map(waitForSignal => waitForSignal()));
   await Promise.all(phones.map(phone => waitForSyncStatus(phone, 'Synced')));
   const requestUrls = [];
   for (const phone of phones) {
