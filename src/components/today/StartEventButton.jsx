@@ -13,12 +13,22 @@ export default function StartEventButton() {
   const {t} = useTranslation('selling', {keyPrefix: 'today'});
   const navigation = useNavigation();
   const {formatDate} = useFormatter();
-  const {data: plannedEvents = []} = usePlannedEvents();
+  const {data: plannedEvents = [], refetch} = usePlannedEvents();
   const startEvent = useStartEvent();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function openNewEvent() {
     navigation.navigate(ROUTES.eventEdit, {startsOnSave: true});
+  }
+
+  async function handlePress() {
+    // Just after launch, plannedEvents is still empty.
+    const {data} = await refetch();
+    if (data?.length > 0) {
+      setIsSheetOpen(true);
+    } else {
+      openNewEvent();
+    }
   }
 
   function handleSelect(eventId) {
@@ -35,9 +45,7 @@ export default function StartEventButton() {
         variant="onHeader"
         isCompact
         label={t('startEvent')}
-        onPress={
-          plannedEvents.length > 0 ? () => setIsSheetOpen(true) : openNewEvent
-        }
+        onPress={handlePress}
       />
       {isSheetOpen && (
         <SelectSheet
