@@ -87,8 +87,20 @@ test('lists what to bring and how many are short', async ({page}) => {
     getText(page, 'From your last 2 times at this market'),
   ).toBeVisible();
   await expect(
-    getFigure(page, 'Honey jar, Bring 11, Sold 6–11, 8 short'),
+    getButton(page, 'Honey jar, Bring 11, Sold 6–11, 8 short'),
   ).toBeVisible();
+});
+
+test('restocks a short product from the pack list', async ({page}) => {
+  await seedPastEvent(page, 12);
+  await seedEvent(page, MARKET);
+  await openEvent(page, /Riverside.*Booth fee/);
+
+  await getButton(page, 'Honey jar, Bring 12, Sold 12, 4 short').click();
+  await getButton(page, '+5').click();
+  await getButton(page, 'Add 5 to stock').click();
+
+  await expect(getFigure(page, 'Honey jar, Bring 12, Sold 12')).toBeVisible();
 });
 
 test('keeps the cash count on the ended event', async ({page}) => {

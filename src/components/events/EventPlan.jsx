@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../context/FormatterContext';
@@ -12,6 +13,7 @@ import RowCard from '../common/RowCard';
 import SectionHeader from '../common/SectionHeader';
 import Text from '../common/Text';
 import ExpenseRow from '../expenses/ExpenseRow';
+import RestockSheet from '../stock/RestockSheet';
 import EventNotes from './EventNotes';
 import EventSummaryCard from './EventSummaryCard';
 import PackListRow from './PackListRow';
@@ -78,30 +80,46 @@ function getProductId(item) {
   return item.product.id;
 }
 
-/** The body of Event detail for a planned event. */
-export default function EventPlan({event, expenses}) {
+function PackList({event, plan, expenses}) {
   const {t} = useTranslation('events', {keyPrefix: 'plan'});
+  const [restockId, setRestockId] = useState(null);
+  const itemToRestock = plan.packList.find(
+    item => getProductId(item) === restockId,
+  );
   return (
-    <QueryState query={useEventPlan(event)}>
-      {plan => (
-        <CardList
-          items={plan.packList}
-          getKey={getProductId}
-          renderRow={item => <PackListRow item={item} />}
-          ListHeaderComponent={<PlanHeader event={event} plan={plan} />}
-          ListEmptyComponent={
-            <Card>
-              <EmptyState
-                isInline
-                icon="package-variant"
-                title={t('emptyTitle')}
-                message={t('emptyMessage')}
-              />
-            </Card>
-          }
-          ListFooterComponent={<PlanExpenses expenses={expenses} />}
+    <>
+      <CardList
+        items={plan.packList}
+        getKey={getProductId}
+        renderRow={item => <PackListRow item={item} onRestock={setRestockId} />}
+        ListHeaderComponent={<PlanHeader event={event} plan={plan} />}
+        ListEmptyComponent={
+          <Card>
+            <EmptyState
+              isInline
+              icon="package-variant"
+              title={t('emptyTitle')}
+              message={t('emptyMessage')}
+            />
+          </Card>
+        }
+        ListFooterComponent={<PlanExpenses expenses={expenses} />}
+      />
+      {itemToRestock && (
+        <RestockSheet
+          product={itemToRestock.product}
+          onClose={() => setRestockId(null)}
         />
       )}
+    </>
+  );
+}
+
+/** The body of Event detail for a planned event. */
+export default function EventPlan({event, expenses}) {
+  return (
+    <QueryState query={useEventPlan(event)}>
+      {plan => <PackList event={event} plan={plan} expenses={expenses} />}
     </QueryState>
   );
 }

@@ -13,8 +13,8 @@ function getSoldKey({minimumSold, maximumSold}) {
   return minimumSold === maximumSold ? 'soldExactly' : 'soldRange';
 }
 
-/** An item of `buildPackList`. */
-export default function PackListRow({item}) {
+/** An item of `buildPackList`. Pressing one that is short calls `onRestock(productId)`. */
+export default function PackListRow({item, onRestock}) {
   const {t} = useTranslation('events', {keyPrefix: 'plan'});
   const {formatInteger} = useFormatter();
   const {product, shortCount} = item;
@@ -35,7 +35,7 @@ export default function PackListRow({item}) {
   return (
     <ListRow
       accessible
-      role="group"
+      role={shortText ? 'button' : 'group'}
       aria-label={description.filter(Boolean).join(', ')}
       left={<ProductPicture product={product} />}
       title={product.name}
@@ -48,6 +48,7 @@ export default function PackListRow({item}) {
           </Text>
         </>
       }
+      onPress={shortText ? () => onRestock(product.id) : undefined}
     />
   );
 }
