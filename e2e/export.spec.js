@@ -4,18 +4,13 @@ import {
   getChoice,
   getFigure,
   getText,
+  holdStatement,
   openApp,
   openTab,
   runQuery,
   seedProduct,
 } from './support/app';
-import {
-  chooseFile,
-  holdStatement,
-  openExport,
-  openImport,
-  shareFiles,
-} from './support/csv';
+import {chooseFile, openExport, openImport, shareFiles} from './support/csv';
 import {expect, test} from './support/test';
 
 test.beforeEach(async ({page}) => {

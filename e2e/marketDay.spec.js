@@ -3,6 +3,7 @@ import {
   getField,
   getFigure,
   getText,
+  holdStatement,
   openApp,
   openTab,
   runQuery,
@@ -153,4 +154,29 @@ test('shows the busiest hour, average sale and profit per hour', async ({
   await expect(getText(page, 'Busiest at 1 PM')).toBeVisible();
   await expect(getFigure(page, 'Average sale $16.00')).toBeVisible();
   await expect(getFigure(page, 'Profit per hour $10.00')).toBeVisible();
+});
+
+test('dates a recent sale from an earlier day of the event', async ({page}) => {
+  await seedActiveEvent(page);
+
+  await seedHoneySale(page, productId, {
+    saleTime: {soldAt: '2024-06-08T18:00:00.000Z', utcOffsetMinutes: -420},
+  });
+
+  await expect(
+    getButton(page, 'Sale of $8.00, Cash, Jun 8, 2024'),
+  ).toBeVisible();
+});
+
+test('offers a planned event that is still loading', async ({page}) => {
+  const id = await seedActiveEvent(page);
+  await seedEvent(page, {name: 'Spring Fair'});
+  await getButton(page, 'Riverside').waitFor();
+  const releaseStatement = await holdStatement(page, /status = 'planned'/);
+  await runQuery(page, 'endEvent', {id});
+
+  await getButton(page, 'Start an event').click();
+  await releaseStatement();
+
+  await expect(page.getByRole('radio', {name: /^Spring Fair/})).toBeVisible();
 });

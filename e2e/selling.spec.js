@@ -230,3 +230,13 @@ test.describe('with an active event whose last day has passed', () => {
     );
   });
 });
+
+test('closes the search when the sale is saved', async ({page}) => {
+  await seedProduct(page, {name: 'Oat soap'});
+  await getButton(page, 'Search products').click();
+  await page.getByRole('searchbox').fill('honey');
+
+  await sellForCash(page, 'Honey jar');
+
+  await expect(getProductButton(page, 'Oat soap')).toBeVisible();
+});

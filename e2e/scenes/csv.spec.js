@@ -3,14 +3,10 @@ import {
   getButton,
   getChoice,
   getText,
+  holdStatement,
   openApp,
 } from '../support/app';
-import {
-  chooseFile,
-  holdStatement,
-  openExport,
-  openImport,
-} from '../support/csv';
+import {chooseFile, openExport, openImport} from '../support/csv';
 import {expect, test} from '../support/scene';
 
 const CATALOG = `Item Name,Variation Name,Category,Price,Default Unit Cost,Current Quantity Barn,Archived

@@ -108,3 +108,20 @@ export function stopFailingStatements(page) {
     globalThis.failingSqlPattern = null;
   });
 }
+
+/** Holds back a SQL statement that matches `pattern`, until the returned function is called. */
+export async function holdStatement(page, pattern) {
+  await page.evaluate(sqlPattern => {
+    const {postMessage} = Worker.prototype;
+    const release = new Promise(resolve => {
+      globalThis.releaseStatement = resolve;
+    });
+    Worker.prototype.postMessage = async function (request) {
+      if (sqlPattern.test(request.sql)) {
+        await release;
+      }
+      postMessage.call(this, request);
+    };
+  }, pattern);
+  return () => page.evaluate(() => globalThis.releaseStatement());
+}

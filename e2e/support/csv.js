@@ -48,20 +48,3 @@ export async function shareFiles(page, fileCount) {
   }
   return textsByName;
 }
-
-/** Holds back a SQL statement that matches `pattern`, until the returned function is called. */
-export async function holdStatement(page, pattern) {
-  await page.evaluate(sqlPattern => {
-    const {postMessage} = Worker.prototype;
-    const release = new Promise(resolve => {
-      globalThis.releaseStatement = resolve;
-    });
-    Worker.prototype.postMessage = async function (request) {
-      if (sqlPattern.test(request.sql)) {
-        await release;
-      }
-      postMessage.call(this, request);
-    };
-  }, pattern);
-  return () => page.evaluate(() => globalThis.releaseStatement());
-}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useFormatter} from '../../context/FormatterContext';
+import {useCurrentDate} from '../../hooks/useCurrentDate';
 import {ROUTES} from '../../navigation/routes';
 import {RADII, TOUCH_TARGET_SIZE} from '../../theme/tokens';
 import Amount from '../common/Amount';
@@ -17,7 +18,11 @@ export default function RecentSales({sales}) {
   const {t} = useTranslation('selling');
   const {colors} = useTheme();
   const navigation = useNavigation();
-  const {formatAmount, formatSaleTime} = useFormatter();
+  const {formatAmount, formatSaleTime, formatShortDate} = useFormatter();
+  const today = useCurrentDate();
+  // An event's sales can be from an earlier day.
+  const formatTimeOrDate = sale =>
+    sale.day === today ? formatSaleTime(sale) : formatShortDate(sale.day);
 
   return (
     <ChipRow isScrollable>
@@ -35,7 +40,7 @@ export default function RecentSales({sales}) {
           aria-label={t('today.recentSale', {
             amount: formatAmount(sale.totalMinor),
             method: t(`common:methods.${sale.method}`),
-            time: formatSaleTime(sale),
+            time: formatTimeOrDate(sale),
           })}
           style={[
             styles.sale,
@@ -51,7 +56,7 @@ export default function RecentSales({sales}) {
           />
           <Amount amountMinor={sale.totalMinor} />
           <Text variant="caption" color="textSecondary">
-            {formatSaleTime(sale)}
+            {formatTimeOrDate(sale)}
           </Text>
         </Touchable>
       ))}

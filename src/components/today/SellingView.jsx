@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useCart} from '../../context/CartContext';
@@ -38,7 +38,7 @@ function NoActiveProductsState() {
 export default function SellingView({header, products, recentSales}) {
   const {width, fontScale} = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
-  const {addCartLine} = useCart();
+  const cart = useCart();
   const {dismissSnackbar} = useSnackbar();
   const [searchText, setSearchText] = useState(null);
   const [chosenCategory, setChosenCategory] = useState(null);
@@ -59,6 +59,17 @@ export default function SellingView({header, products, recentSales}) {
             product => category === null || product.category === category,
           ),
     [productsOnSale, isSearching, searchText, category],
+  );
+
+  // The next customer starts from all the tiles.
+  useEffect(
+    () =>
+      cart.subscribe(() => {
+        if (cart.getState().savingCart) {
+          setSearchText(null);
+        }
+      }),
+    [cart],
   );
 
   function handleAddAmount() {
@@ -102,7 +113,7 @@ export default function SellingView({header, products, recentSales}) {
       />
       {isAmountSheetOpen && (
         <CustomAmountSheet
-          onAdd={addCartLine}
+          onAdd={cart.addCartLine}
           onClose={() => setIsAmountSheetOpen(false)}
         />
       )}
