@@ -9,6 +9,7 @@ import {useSlotSelection} from './useSlotSelection';
 /** Room above the highest tick for its label and for a point on it. */
 export const PLOT_TOP = 10;
 const PLOT_BOTTOM = 8;
+const MAX_SELECTION_WIDTH = 56;
 
 /** Turns off the text, scrolling and margins of a gifted-charts chart, which ChartFrame provides. */
 export const BARE_PLOT_PROPS = {
@@ -53,6 +54,8 @@ export default function ChartFrame({
   const height = PLOT_TOP + plotHeight + PLOT_BOTTOM;
   const tickSpacing = plotHeight / (tickLabels.length - 1);
   const isSelected = selectedIndex >= 0;
+  const selectionCenter = (selectedIndex + 0.5) * slotWidth;
+  const selectionWidth = Math.min(slotWidth, MAX_SELECTION_WIDTH);
 
   return (
     // A screen in the background can report a width of 0; the plot then keeps its size.
@@ -79,8 +82,8 @@ export default function ChartFrame({
                   style={[
                     styles.selection,
                     {
-                      left: selectedIndex * slotWidth,
-                      width: slotWidth,
+                      left: selectionCenter - selectionWidth / 2,
+                      width: selectionWidth,
                       backgroundColor: colors.surfaceVariant,
                     },
                   ]}
@@ -99,7 +102,7 @@ export default function ChartFrame({
       )}
       {isSelected && (
         <ChartTooltip
-          position={(plotLeft + (selectedIndex + 0.5) * slotWidth) / width}
+          position={(plotLeft + selectionCenter) / width}
           {...getTooltip(items[selectedIndex])}
         />
       )}

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../context/FormatterContext';
 import {getProfitColor} from './Amount';
 import Figure from './Figure';
-import FigureRow from './FigureRow';
+import FigureGrid from './FigureGrid';
 
 /**
  * The profit of `totals` over the figures that make it up. `extraAmounts` follow the margin.
@@ -22,15 +22,11 @@ export default function TotalsFigures({totals, extraAmounts}) {
         variant="display"
         color={getProfitColor(totals.profitMinor)}
       />
-      <FigureRow
+      <FigureGrid
         figures={[
           {label: t('revenue'), value: formatAmount(totals.revenueMinor)},
           {label: t('cost'), value: formatAmount(totals.costMinor)},
           {label: t('expenses'), value: formatAmount(totals.expensesMinor)},
-        ]}
-      />
-      <FigureRow
-        figures={[
           {label: t('margin'), value: formatMargin(totals.marginTenths)},
           ...extraAmounts.map(({label, amountMinor}) => ({
             label,

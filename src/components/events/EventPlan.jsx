@@ -7,7 +7,7 @@ import {getProfitColor} from '../common/Amount';
 import Card from '../common/Card';
 import CardList from '../common/CardList';
 import EmptyState from '../common/EmptyState';
-import FigureRow from '../common/FigureRow';
+import FigureGrid from '../common/FigureGrid';
 import QueryState from '../common/QueryState';
 import RowCard from '../common/RowCard';
 import SectionHeader from '../common/SectionHeader';
@@ -28,7 +28,7 @@ function PlanHeader({event, plan}) {
   return (
     <View style={styles.header}>
       <EventSummaryCard event={event}>
-        <FigureRow
+        <FigureGrid
           figures={[
             {
               label: t('costs'),

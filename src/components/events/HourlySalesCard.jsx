@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../context/FormatterContext';
+import {rankBy} from '../../domain/ranking';
 import ColumnChart from '../charts/ColumnChart';
 import Card from '../common/Card';
 import Text from '../common/Text';
@@ -15,14 +16,14 @@ export default function HourlySalesCard({hourlySales}) {
     value: revenueMinor,
     valueText: `${t('common:saleCount', {count: saleCount})} · ${formatAmount(revenueMinor)}`,
   }));
-  const busiest = columns.reduce((highest, column) =>
-    column.value > highest.value ? column : highest,
-  );
+  const [busiest] = rankBy(columns, column => column.value);
 
   return (
     <Card>
       <Text role="heading" variant="bodyStrong">
-        {t('hours.busiest', {hour: busiest.title})}
+        {busiest.value > 0
+          ? t('hours.busiest', {hour: busiest.title})
+          : t('hours.title')}
       </Text>
       <ColumnChart
         columns={columns}
