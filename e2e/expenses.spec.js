@@ -84,6 +84,20 @@ test('adds an expense in the category that the list shows', async ({page}) => {
   );
 });
 
+test('opens an expense once when its row is tapped twice', async ({page}) => {
+  await seedActiveEvent(page, {boothFeeMinor: 3000});
+  await openExpenses(page);
+
+  // Both clicks arrive before the form covers the row, as during a phone's transition.
+  await page.getByRole('button', {name: /^Booth fee/}).evaluate(row => {
+    row.click();
+    row.click();
+  });
+  await getButton(page, 'Close').click();
+
+  await expect(getButton(page, 'New expense')).toBeVisible();
+});
+
 test('deletes an edited expense without asking to discard', async ({page}) => {
   await runQuery(page, 'saveExpense', {
     amountMinor: 1200,

@@ -77,6 +77,14 @@ test('shows the sales needed and the usual profit of a planned event', async ({
   await expect(getFigure(page, 'Usual profit $15.00')).toBeVisible();
 });
 
+test('says why a first event has no sales needed', async ({page}) => {
+  await seedEvent(page, MARKET);
+
+  await openEvent(page, /Riverside.*Booth fee/);
+
+  await expect(getText(page, /^Sales needed shows once/)).toBeVisible();
+});
+
 test('lists what to bring and how many are short', async ({page}) => {
   await seedPastEvent(page, 6);
   await seedPastEvent(page, 11);
