@@ -8,22 +8,21 @@ import (
 	"net"
 	"os"
 	"os/signal"
-	"runtime"
+	"runtime/debug"
 	"syscall"
 
 	"awning/server/internal/apiserver"
 	"awning/server/internal/config"
 )
 
-// heapBallastBytes acts as a minimum heap size, which the Go runtime has no setting for. The live
-// heap is a few megabytes, so the collector would otherwise run several times per sync page and
-// double its CPU time. A higher GOGC would multiply the memory of idle sockets too.
-const heapBallastBytes = 32 << 20
+// defaultGCPercent applies unless GOGC is set. The live heap is a few megabytes, so at Go's default
+// of 100 the collector runs during every sync page and takes a third of the CPU time.
+const defaultGCPercent = 400
 
 func main() {
-	heapBallast := make([]byte, heapBallastBytes)
-	defer runtime.KeepAlive(heapBallast)
-
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
 	if err := run(logger); err != nil {
 		logger.Error("api stopped", "error", err)
