@@ -23,11 +23,18 @@ import (
 // BatchSize is the most rows that one statement of a cleanup job changes.
 const BatchSize = 500
 
+// pgx defaults to one connection per core, but a push spends much of its time waiting for a commit
+// to reach the disk, and concurrent commits share one flush.
+const defaultMaxConns = 16
+
 // Open returns a pool for databaseURL. It connects on first use.
 func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		poolConfig.MaxConns = defaultMaxConns
 	}
 	poolConfig.AfterConnect = func(_ context.Context, conn *pgx.Conn) error {
 		pgxuuid.Register(conn.TypeMap())
