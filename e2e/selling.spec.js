@@ -240,3 +240,15 @@ test('closes the search when the sale is saved', async ({page}) => {
 
   await expect(getProductButton(page, 'Oat soap')).toBeVisible();
 });
+
+// At size 0, the grid would render a tile for every product.
+test('keeps the size of Today under another screen', async ({page}) => {
+  await getProductButton(page, 'Honey jar').waitFor();
+
+  await getButton(page, 'Recent sales').click();
+
+  await getText(page, 'No sales yet').waitFor();
+  const tile = page.getByLabel(/^Honey jar/);
+  await expect(tile).toBeHidden();
+  expect(await tile.evaluate(node => node.offsetWidth)).toBeGreaterThan(0);
+});
