@@ -11,6 +11,7 @@ import {
   waitForSyncStatus,
 } from './support/account';
 import {
+  closeSheet,
   getButton,
   getFigure,
   getText,
@@ -183,7 +184,7 @@ test.describe('after a 401', () => {
 
     await page.clock.fastForward(60_000);
     await expect(getSignInHeading(page)).toBeHidden();
-    await getButton(page, 'Close').click({position: {x: 8, y: 8}});
+    await closeSheet(page);
     await expect(getSignInHeading(page)).toBeVisible();
   });
 
