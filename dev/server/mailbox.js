@@ -21,7 +21,7 @@ async function listenOnLoopback(server, port) {
 
 /**
  * Starts an SMTP sink that delivers nothing, and an HTTP endpoint that returns
- * the latest message: `GET /` or `GET /?to=address`, with 404 if there is none.
+ * the latest message: `GET /` or `GET /?to=address`, or null if there is none.
  *
  * @param {object} options
  * @param {number} options.httpPort
@@ -68,7 +68,7 @@ async function startMailbox({httpPort, corsOrigins, onMessage}) {
     if (corsOrigins.includes(request.headers.origin)) {
       response.setHeader('Access-Control-Allow-Origin', request.headers.origin);
     }
-    response.writeHead(message ? 200 : 404, {
+    response.writeHead(200, {
       'Content-Type': 'application/json',
       'Cache-Control': 'no-store',
     });
