@@ -13,9 +13,14 @@ import Sheet from '../common/Sheet';
 import ValueRow from '../common/ValueRow';
 import AmountField from '../forms/AmountField';
 import Form from '../forms/Form';
+import PercentField from '../forms/PercentField';
 import SubmitButton from '../forms/SubmitButton';
 
-const PERCENT_FIELD_PROPS = {prefix: '%', inputMode: 'decimal'};
+function ValueField({kind}) {
+  const {t} = useTranslation('selling', {keyPrefix: 'discount'});
+  const Field = kind === 'percent' ? PercentField : AmountField;
+  return <Field name="value" label={t(`fields.${kind}`)} autoFocus isLast />;
+}
 
 function getInitialValues(discount, formatter) {
   return discount?.basisPoints
@@ -100,14 +105,7 @@ export default function DiscountSheet({lines, discount, onSubmit, onClose}) {
               value={values.kind}
               onChange={kind => resetForm({values: {kind, value: ''}})}
             />
-            <AmountField
-              key={values.kind}
-              name="value"
-              label={t(`fields.${values.kind}`)}
-              autoFocus
-              isLast
-              {...(values.kind === 'percent' && PERCENT_FIELD_PROPS)}
-            />
+            <ValueField key={values.kind} kind={values.kind} />
             <ValueRow {...describeResult(values)} style={styles.result} />
             <Columns>
               {discount && (

@@ -15,8 +15,8 @@ import Text from '../common/Text';
 import ValueRow from '../common/ValueRow';
 import AmountField from '../forms/AmountField';
 import Form from '../forms/Form';
+import PercentField from '../forms/PercentField';
 import SubmitButton from '../forms/SubmitButton';
-import TextField from '../forms/TextField';
 
 // In minor units, so that it is a plausible sale in dollars and in yen.
 const EXAMPLE_SALE_MINOR = 2000;
@@ -89,17 +89,7 @@ export default function CardFeeForm({settings, onSubmit, onSaved}) {
       <ScreenBody>
         <Text color="textSecondary">{t('explanation')}</Text>
         <Columns>
-          <TextField
-            name="percent"
-            label={t('percent')}
-            inputMode="decimal"
-            selectTextOnFocus
-            right={
-              <Text aria-hidden variant="bodyMedium">
-                {t('percentSign')}
-              </Text>
-            }
-          />
+          <PercentField name="percent" label={t('percent')} />
           <AmountField name="fixed" label={t('fixed')} isLast />
         </Columns>
         <FeeExample />
