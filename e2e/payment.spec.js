@@ -80,6 +80,17 @@ test('shows the change to give', async ({page}) => {
   await expect(getFigure(page, 'Change to give $30.00')).toBeVisible();
 });
 
+test('keeps the change in view above a keyboard', async ({page}) => {
+  await getChoice(page, 'Other').click();
+  await getField(page, 'Cash received').fill('25');
+
+  await page.setViewportSize({width: 320, height: 300});
+
+  await expect(getFigure(page, 'Change to give $5.00').last()).toBeInViewport({
+    ratio: 1,
+  });
+});
+
 test('saves an edited line price', async ({page}) => {
   await page.getByRole('button', {name: /^Price of Gift box/}).click();
   await getField(page, 'Price each').fill('7.5');

@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
 import {TextInput} from 'react-native';
 
-// Leaves room for the field's error message.
-const SPACE_BELOW_INPUT = 32;
+// Leaves room for an error message of two lines.
+const SPACE_BELOW_INPUT = 48;
 
 /**
  * Props for a ScrollView that keep its focused input in view when the keyboard shrinks it. iOS

@@ -9,26 +9,19 @@ import Card from '../common/Card';
 import Chip from '../common/Chip';
 import ChipRow from '../common/ChipRow';
 import Text from '../common/Text';
-import ValueRow from '../common/ValueRow';
 import AmountField from '../forms/AmountField';
+import ChangeRow from './ChangeRow';
 
 /** Works out the change from the Form's `cashReceived`. It is not saved, and never blocks the sale. */
 export default function ChangeCalculator() {
   const {t} = useTranslation('selling', {keyPrefix: 'change'});
-  const {
-    currency,
-    formatAmount,
-    formatShortAmount,
-    formatAmountInput,
-    parseAmount,
-  } = useFormatter();
+  const {currency, formatShortAmount, formatAmountInput, parseAmount} =
+    useFormatter();
   const {values, setFieldValue} = useFormikContext();
   const [isTyping, setIsTyping] = useState(false);
 
   const totalMinor = Math.max(calculateCartTotals(values).totalMinor, 0);
   const {value: receivedMinor, error} = parseAmount(values.cashReceived);
-  const changeMinor = error ? null : receivedMinor - totalMinor;
-  const isShort = changeMinor < 0;
   const amounts = [totalMinor, ...suggestCashAmounts(totalMinor, currency)];
   // The typed field also shows an amount whose chip went away when the total changed.
   const isOther = isTyping || (!error && !amounts.includes(receivedMinor));
@@ -72,18 +65,11 @@ export default function ChangeCalculator() {
           isLast
         />
       )}
-      <ValueRow
-        label={t(isShort ? 'stillToPay' : 'toGive')}
-        value={formatAmount(isShort ? -changeMinor : changeMinor)}
-        color={isShort ? 'loss' : 'text'}
-        variant="headline"
-        style={styles.change}
-      />
+      <ChangeRow variant="headline" />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 4, paddingBottom: 8},
-  change: {paddingHorizontal: 0},
+  card: {gap: 8},
 });
