@@ -27,7 +27,7 @@ export default function SegmentedControl({label, options, value, onChange}) {
               styles.segment,
               isSelected && [
                 styles.selected,
-                {backgroundColor: colors.surface},
+                {backgroundColor: colors.selectedSegment},
               ],
             ]}>
             {option.icon && <Icon name={option.icon} size={20} color={color} />}
