@@ -86,7 +86,7 @@ export async function updateProduct(connection, {id, stock, ...changes}) {
 }
 
 /** True if a non-deleted sale has a line for the product. */
-export async function hasProductSales(connection, productId) {
+async function hasProductSales(connection, productId) {
   const rows = await connection.query(
     `SELECT 1 FROM stock_moves
      JOIN sales ON sales.id = ref_id AND sales.deleted_at IS NULL

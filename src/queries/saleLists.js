@@ -2,7 +2,7 @@ import {encodeList, findRecord, JSON_LIST, selectRecords} from './records';
 import {EVENTS, SALES} from './tables';
 import {listDailyTotals} from './totals';
 
-export const SALES_PAGE_SIZE = 50;
+const SALES_PAGE_SIZE = 50;
 
 /**
  * Returns each sale with its `lines`. A line has its product's `name`, `iconName` and `photoId`,
