@@ -5,6 +5,7 @@ import {
   getButton,
   getChoice,
   getField,
+  getText,
   openApp,
   runQuery,
   seedProduct,
@@ -29,9 +30,11 @@ test('Today while selling', async ({demoPage: page, captureState}) => {
   await captureState('today-cart');
   await failStatements(page, /INTO sales/);
   await getButton(page, 'Cash').click();
+  await getText(page, /^Couldn’t save/).waitFor();
   await captureState('today-save-failed');
   await stopFailingStatements(page);
   await getButton(page, 'Cash').click();
+  await getButton(page, 'Undo').waitFor();
   await captureState('today-saved');
   await addToCart(page, 'Hot honey', 4);
   await captureState('today-past-stock');
@@ -50,20 +53,20 @@ test('Today while selling', async ({demoPage: page, captureState}) => {
 test('Today on a new phone', async ({page, captureState}) => {
   await openApp(page);
   await captureState('today-no-products');
-  await seedProduct(page, {active: false});
-  await captureState('today-no-active-products');
-  await seedProduct(page, {name: 'Oat soap'});
   const eventId = await runQuery(page, 'createEvent', {
     name: 'Spring Fair',
     date: '2026-04-18',
     boothFeeMinor: 3000,
   });
-  await getButton(page, 'Recent sales').click();
-  await captureState('sales-empty');
-  await getButton(page, 'Go to Today').click();
   await getButton(page, 'Start an event').click();
   await captureState('today-start-event-sheet');
   await closeSheet(page);
+  await seedProduct(page, {active: false});
+  await captureState('today-no-active-products');
+  await seedProduct(page, {name: 'Oat soap'});
+  await getButton(page, 'Recent sales').click();
+  await captureState('sales-empty');
+  await getButton(page, 'Go to Today').click();
   await runQuery(page, 'startEvent', eventId);
   await captureState('today-overdue-event');
   await failStatements(page, /FROM daily_sales/);
@@ -98,6 +101,7 @@ test('Payment', async ({demoPage: page, captureState}) => {
   await getField(page, 'Cash part').fill('5');
   await failStatements(page, /INTO sales/);
   await getSaveSaleButton(page).click();
+  await getText(page, /^Couldn’t save/).waitFor();
   await captureState('payment-save-failed');
 });
 

@@ -19,6 +19,7 @@ export default function TileFilters({
     return (
       <SearchField
         autoFocus
+        selectTextOnFocus
         label={t('search')}
         value={searchText}
         onChangeText={onSearch}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useFormatter} from '../../context/FormatterContext';
 import {ROUTES} from '../../navigation/routes';
@@ -15,11 +15,16 @@ import BreakEvenStatus from './BreakEvenStatus';
 import ScallopedEdge from './ScallopedEdge';
 import StartEventButton from './StartEventButton';
 
+const MIN_WIDTH_FOR_LARGE_NO_EVENT_TITLE = 360;
+
 export default function TodayHeader({day, event, totals}) {
   const {t} = useTranslation('selling');
   const {colors} = useTheme();
   const navigation = useNavigation();
   const {formatAmount} = useFormatter();
+  const {width} = useWindowDimensions();
+  const hasLargeTitle =
+    event !== null || width >= MIN_WIDTH_FOR_LARGE_NO_EVENT_TITLE;
 
   function handleOpenDetail() {
     if (event) {
@@ -35,7 +40,7 @@ export default function TodayHeader({day, event, totals}) {
         <View style={styles.titleRow}>
           <Touchable style={styles.title} onPress={handleOpenDetail}>
             <Text
-              variant="label"
+              variant={hasLargeTitle ? 'label' : 'captionStrong'}
               color="onHeader"
               numberOfLines={event ? 1 : 2}
               style={styles.titleText}>
@@ -88,6 +93,7 @@ const styles = StyleSheet.create({
   title: {
     flex: 1,
     minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: 4,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
