@@ -151,3 +151,11 @@ test('explains a discount that exceeds a cart reduced on Today', async ({
     getText(page, 'The discount can’t be more than the subtotal.'),
   ).toBeVisible();
 });
+
+test('closes when a change of currency empties the cart', async ({page}) => {
+  await getSaveSaleButton(page).waitFor();
+
+  await runQuery(page, 'adoptCurrency', 'JPY');
+
+  await expect(getButton(page, 'Gift box, ¥10, 10 in stock')).toBeVisible();
+});

@@ -58,6 +58,10 @@ test('product edit', async ({demoPage: page, captureState}) => {
   await captureState('products-icons');
   await closeSheet(page);
 
+  await getButton(page, 'Choose a category').click();
+  await captureState('products-categories');
+  await closeSheet(page);
+
   await getButton(page, 'History').click();
   await getText(page, 'Sold').first().waitFor();
   await captureState('products-history');
@@ -136,7 +140,7 @@ test('product load error', async ({page, captureState}) => {
   await captureState('products-error');
 });
 
-test('stock screens with nothing to show', async ({page, captureState}) => {
+test('products without stock or sales', async ({page, captureState}) => {
   await openApp(page);
   await openStockCount(page);
   await captureState('products-count-empty');
@@ -144,6 +148,9 @@ test('stock screens with nothing to show', async ({page, captureState}) => {
 
   await runQuery(page, 'createProduct', {name: 'Honey jar', priceMinor: 800});
   await openProduct(page, 'Honey jar');
+  await getButton(page, 'Delete product').click();
+  await captureState('products-delete-dialog');
+  await answerDialog(page, 'Cancel');
   await getButton(page, 'History').click();
   await captureState('products-history-empty');
 });

@@ -85,10 +85,12 @@ function PaymentForm({products}) {
 
 export default function PaymentScreen() {
   const {t} = useTranslation('selling');
+  // A sync can change the currency, which empties the cart. The form then restarts empty, and closes.
+  const {currency} = useFormatter();
   return (
     <Screen title={t('payment.title')} type="close">
       <QueryState query={useProducts()}>
-        {products => <PaymentForm products={products} />}
+        {products => <PaymentForm key={currency} products={products} />}
       </QueryState>
     </Screen>
   );
