@@ -88,3 +88,21 @@ test.describe('with reduced motion', () => {
     await expect(getField(page, 'Quantity')).toBeInViewport({ratio: 1});
   });
 });
+
+test.describe('in a Japanese locale', () => {
+  test.use({locale: 'ja-JP'});
+
+  test('shows the whole price beside a low-stock badge', async ({page}) => {
+    await openApp(page);
+
+    await seedProduct(page, {priceMinor: 1100, stock: 3});
+
+    await expect
+      .poll(() =>
+        page
+          .getByText('￥1,100')
+          .evaluate(text => text.scrollWidth - text.clientWidth),
+      )
+      .toBe(0);
+  });
+});

@@ -1,17 +1,23 @@
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {sumBy} from '../../domain/money';
 import {MAX_FONT_SCALE, TEXT_STYLES} from '../../theme/tokens';
 import Text from './Text';
 
 const GLYPH_WIDTH_EM = 0.66;
 const SEPARATOR_WIDTH_EM = 0.38;
+// East Asian scripts and signs, such as the full-width yen sign, are one em wide.
+const FULL_WIDTH_CHARACTER = /[\u2e80-\uffef]/;
+
+function estimateCharacterWidthEm(character) {
+  if (FULL_WIDTH_CHARACTER.test(character)) {
+    return 1;
+  }
+  return /[\s.,]/.test(character) ? SEPARATOR_WIDTH_EM : GLYPH_WIDTH_EM;
+}
 
 function estimateWidthEm(text) {
-  const separatorCount = text.length - text.replace(/[\s.,]/g, '').length;
-  return (
-    (text.length - separatorCount) * GLYPH_WIDTH_EM +
-    separatorCount * SEPARATOR_WIDTH_EM
-  );
+  return sumBy(Array.from(text), estimateCharacterWidthEm);
 }
 
 /**
