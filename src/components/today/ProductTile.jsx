@@ -70,7 +70,11 @@ function ProductTile({product, textWidth, onAdd, onEditQuantity}) {
         <StockBadge
           product={product}
           isShort
-          style={[styles.badge, styles.cornerBadge]}
+          style={[
+            styles.badge,
+            styles.cornerBadge,
+            {backgroundColor: colors.surface},
+          ]}
         />
       )}
       <View
