@@ -1,4 +1,5 @@
 import {createStackNavigator} from '@react-navigation/stack';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useAccountState} from '../hooks/useSessionState';
 import CardFeeScreen from '../screens/CardFeeScreen';
 import CurrencyScreen from '../screens/CurrencyScreen';
@@ -28,11 +29,15 @@ import {ROUTES} from './routes';
 const Stack = createStackNavigator();
 
 const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
+const REDUCED_MOTION_OPTIONS = {...SCREEN_OPTIONS, animation: 'none'};
 
 export default function RootStack() {
   const {status, hasPassedWelcome} = useAccountState();
+  const screenOptions = useReducedMotion()
+    ? REDUCED_MOTION_OPTIONS
+    : SCREEN_OPTIONS;
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={screenOptions}>
       {hasPassedWelcome && (
         <Stack.Group>
           <Stack.Screen name={ROUTES.tabs} component={MainTabs} />

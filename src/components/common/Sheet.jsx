@@ -2,9 +2,7 @@ import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  BackHandler,
   Keyboard,
-  Platform,
   Pressable,
   StyleSheet,
   useWindowDimensions,
@@ -13,6 +11,7 @@ import {
 import {Portal, useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useRegisterModal} from '../../hooks/useModals';
+import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {
   ANIMATION_DURATION_MS,
   MAX_CONTENT_WIDTH,
@@ -37,22 +36,6 @@ function Background({style}) {
       style={[style, styles.background, {backgroundColor: colors.surface}]}
     />
   );
-}
-
-function useAndroidBack(onBack) {
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onBack();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onBack]);
 }
 
 /**

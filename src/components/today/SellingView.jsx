@@ -1,11 +1,12 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useMemo, useState} from 'react';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useCart} from '../../context/CartContext';
 import {useSnackbar} from '../../context/SnackbarContext';
 import {isOnSale, listCategories, searchProducts} from '../../domain/product';
 import {getTileColumnCount} from '../../domain/tileLayout';
+import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {ROUTES} from '../../navigation/routes';
 import {SCREEN_MARGIN} from '../../theme/tokens';
@@ -61,15 +62,18 @@ export default function SellingView({header, products, recentSales}) {
     [productsOnSale, isSearching, searchText, category],
   );
 
+  const closeSearch = useCallback(() => setSearchText(null), []);
+  useAndroidBack(closeSearch, useIsFocused() && isSearching);
+
   // The next customer starts from all the tiles.
   useEffect(
     () =>
       cart.subscribe(() => {
         if (cart.getState().savingCart) {
-          setSearchText(null);
+          closeSearch();
         }
       }),
-    [cart],
+    [cart, closeSearch],
   );
 
   function handleAddAmount() {
