@@ -1,5 +1,6 @@
 import {
   disableSnackbarTimeout,
+  failStatements,
   getButton,
   getField,
   getFigure,
@@ -101,6 +102,18 @@ test('asks before discarding an edit', async ({page}) => {
   await getButton(page, 'Close').click();
   await getButton(page, 'Keep editing').click();
 
+  await expect(getFigure(page, 'Total $24.00')).toBeVisible();
+});
+
+test('keeps an unsaved edit when a reload fails', async ({page}) => {
+  await openSaleEdit(page);
+  await getButton(page, 'One more Honey jar').click();
+  await failStatements(page, /FROM sale_lines/);
+
+  await seedProduct(page, {name: 'Oat soap'});
+  await getButton(page, 'Add a product').click();
+
+  await expect(page.getByRole('radio', {name: /^Oat soap/})).toBeVisible();
   await expect(getFigure(page, 'Total $24.00')).toBeVisible();
 });
 

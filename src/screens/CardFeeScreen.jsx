@@ -11,7 +11,7 @@ export default function CardFeeScreen({navigation}) {
 
   return (
     <Screen title={t('title')}>
-      <QueryState query={query}>
+      <QueryState hasForm query={query}>
         {settings => (
           <CardFeeForm
             settings={settings}

@@ -51,7 +51,7 @@ export default function EventEditScreen({navigation, route}) {
 
   return (
     <Screen type="close" title={t(eventId ? 'editEvent' : 'newEvent')}>
-      <QueryState query={query}>
+      <QueryState hasForm query={query}>
         {source =>
           eventId && !source ? (
             <DeletedEventState />

@@ -38,7 +38,7 @@ export default function EventEndScreen({navigation, route}) {
 
   return (
     <Screen type="close" title={t(isRecount ? 'cash.title' : 'endEvent')}>
-      <QueryState query={query}>
+      <QueryState hasForm query={query}>
         {event =>
           event ? (
             <EventEndForm

@@ -82,7 +82,7 @@ export default function ExpenseEditScreen({navigation, route}) {
           onPress: handleDelete,
         },
       ]}>
-      <QueryState query={query}>
+      <QueryState hasForm query={query}>
         {expense =>
           expenseId && !expense ? (
             <EmptyState

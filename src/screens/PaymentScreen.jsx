@@ -89,7 +89,7 @@ export default function PaymentScreen() {
   const {currency} = useFormatter();
   return (
     <Screen title={t('payment.title')} type="close">
-      <QueryState query={useProducts()}>
+      <QueryState hasForm query={useProducts()}>
         {products => <PaymentForm key={currency} products={products} />}
       </QueryState>
     </Screen>

@@ -21,10 +21,10 @@ export default function SaleEditScreen({navigation, route}) {
 
   return (
     <Screen title={t('edit.title')} type="close">
-      <QueryState query={saleQuery}>
+      <QueryState hasForm query={saleQuery}>
         {sale =>
           sale ? (
-            <QueryState query={productsQuery}>
+            <QueryState hasForm query={productsQuery}>
               {products => (
                 <SaleForm
                   sale={sale}
