@@ -4,7 +4,7 @@ import {test as baseTest, expect} from '@playwright/test';
 const NETWORK_ERROR = /^(Failed to load resource|WebSocket connection to)/;
 
 /** Appends each console error and uncaught exception in a browser context to `errors`. */
-export function collectErrors(context, errors) {
+function collectErrors(context, errors) {
   context.on('weberror', webError => errors.push(webError.error().stack));
   context.on('console', message => {
     if (message.type() === 'error' && !NETWORK_ERROR.test(message.text())) {

@@ -1,5 +1,5 @@
 /** The server's limit for one photo. */
-export const MAX_PHOTO_BYTES = 2 * 1024 * 1024;
+const MAX_PHOTO_BYTES = 2 * 1024 * 1024;
 
 /** The longest side in pixels. A receipt needs more, so that its small print stays legible. */
 export const MAX_PHOTO_SIDES = {product: 1024, receipt: 2000};

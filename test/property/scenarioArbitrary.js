@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {EDITS, SALE_EDITS} from './edits';
 
-export const PHONE_COUNT = 3;
+const PHONE_COUNT = 3;
 const MAX_STEP_COUNT = 80;
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;

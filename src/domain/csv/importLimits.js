@@ -1,6 +1,6 @@
 import {ImportFileError} from './ImportFileError';
 
-export const MAX_FILE_BYTES = 10 * 1024 * 1024;
+const MAX_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_PRODUCT_COUNT = 10_000;
 /** Leaves room for the rows of an export that are not products, such as extra images. */
 export const MAX_ROW_COUNT = 10 * MAX_PRODUCT_COUNT;
