@@ -43,6 +43,8 @@ export function createDatabase(
       const candidate = createConnection(driver, {getTime, createId});
       await candidate.query('PRAGMA journal_mode = WAL');
       await candidate.query('PRAGMA synchronous = FULL');
+      // Android gives SQLite no writable temporary directory for a large sort or statement journal.
+      await candidate.query('PRAGMA temp_store = MEMORY');
       await applyMigrations(candidate, MIGRATIONS);
       connection = candidate;
     }
