@@ -12,6 +12,7 @@ module.exports = defineConfig({
   outputDir: 'build/test-results',
   globalSetup: require.resolve('./e2e/support/globalSetup'),
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

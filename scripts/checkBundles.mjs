@@ -1,10 +1,11 @@
 // Builds the Android and iOS release bundles, compiles them to Hermes bytecode,
 // and fails if one contains development or test code.
-import {execFileSync} from 'node:child_process';
+import {execFile} from 'node:child_process';
 import {mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
+import {promisify} from 'node:util';
 
 const PROJECT_ROOT = fileURLToPath(new URL('..', import.meta.url));
 const HERMESC_DIRECTORIES = {darwin: 'osx-bin', linux: 'linux64-bin'};
@@ -18,20 +19,19 @@ function resolvePackageFile(packageName, ...segments) {
 }
 
 function runCommand(executablePath, commandArguments) {
-  execFileSync(executablePath, commandArguments, {
+  return promisify(execFile)(executablePath, commandArguments, {
     cwd: PROJECT_ROOT,
-    stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
 
-function buildBundle(platform) {
+async function buildBundle(platform) {
   const outputDirectory = path.join(PROJECT_ROOT, 'build/bundles', platform);
   rmSync(outputDirectory, {recursive: true, force: true});
   mkdirSync(outputDirectory, {recursive: true});
 
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   const sourceMapPath = `${bundlePath}.map`;
-  runCommand(process.execPath, [
+  await runCommand(process.execPath, [
     resolvePackageFile('react-native', 'cli.js'),
     'bundle',
     `--platform=${platform}`,
@@ -46,7 +46,7 @@ function buildBundle(platform) {
   return {bundlePath, sourceMapPath};
 }
 
-function compileBytecode(bundlePath) {
+async function compileBytecode(bundlePath) {
   const bytecodePath = `${bundlePath}.hbc`;
   const hermescPath = resolvePackageFile(
     'hermes-compiler',
@@ -54,7 +54,7 @@ function compileBytecode(bundlePath) {
     HERMESC_DIRECTORIES[process.platform],
     'hermesc',
   );
-  runCommand(hermescPath, [
+  await runCommand(hermescPath, [
     '-O',
     '-w',
     '-emit-binary',
@@ -92,13 +92,15 @@ function validateProjectSources(platform, sources) {
   }
 }
 
-for (const platform of ['android', 'ios']) {
-  const {bundlePath, sourceMapPath} = buildBundle(platform);
+async function checkBundle(platform) {
+  const {bundlePath, sourceMapPath} = await buildBundle(platform);
   const sources = listProjectSources(sourceMapPath);
   validateProjectSources(platform, sources);
 
-  const sizeMegabytes = statSync(compileBytecode(bundlePath)).size / 1e6;
+  const sizeMegabytes = statSync(await compileBytecode(bundlePath)).size / 1e6;
   console.log(
     `${platform}: ${sources.length} app files, no development or test code, ${sizeMegabytes.toFixed(1)} MB of bytecode`,
   );
 }
+
+await Promise.all(['android', 'ios'].map(checkBundle));
