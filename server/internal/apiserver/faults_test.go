@@ -115,6 +115,27 @@ func TestMailOutageDoesNotUseUpCodeRequests(t *testing.T) {
 	assert.Equal(t, 204, sendCodeRequest(backend.NewClient(), email).Status)
 }
 
+func TestFailedResendKeepsEarlierCodeValid(t *testing.T) {
+	backend := apitest.Start(t)
+	code := backend.RequestCode(email)
+	backend.Mailbox.IsDown.Store(true)
+
+	sendCodeRequest(backend.NewClient(), email).AssertError(503, "mail_unavailable")
+
+	assert.Equal(t, 200, backend.VerifyCode(email, code).Status)
+}
+
+func TestFailedResendDoesNotLiftLock(t *testing.T) {
+	backend := apitest.Start(t)
+	code := backend.RequestCode(email)
+	submitWrongCodes(backend, 5)
+	backend.Mailbox.IsDown.Store(true)
+
+	sendCodeRequest(backend.NewClient(), email).AssertError(503, "mail_unavailable")
+
+	backend.VerifyCode(email, code).AssertError(429, "code_locked")
+}
+
 func TestUnresponsiveMailServerTimesOut(t *testing.T) {
 	unresponsiveListener := apitest.Listen(t)
 	backend := apitest.Start(t, func(options *apiserver.Options) {

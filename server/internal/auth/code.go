@@ -22,8 +22,8 @@ const (
 	maxAttempts  = 5
 )
 
-// RequestCode replaces the address's code and mails the new one. It leaves the count of failed
-// attempts as it is.
+// RequestCode mails a new code, and replaces the address's code only if that succeeds. It leaves
+// the count of failed attempts as it is.
 func (service *Service) RequestCode(ctx context.Context, rawEmail string) error {
 	email, err := normalizeEmail(rawEmail)
 	if err != nil {
@@ -32,13 +32,14 @@ func (service *Service) RequestCode(ctx context.Context, rawEmail string) error 
 	if err := service.reserveRequest(ctx, email); err != nil {
 		return err
 	}
-	if err := service.issueCode(ctx, email); err != nil {
+	code, err := service.sendNewCode(ctx, email)
+	if err != nil {
 		// Retries during a mail outage must not use up the address's requests.
 		_, refundErr := service.Pool.Exec(ctx,
 			`UPDATE sign_in_codes SET request_count = request_count - 1 WHERE email = $1`, email)
 		return errors.Join(err, refundErr)
 	}
-	return nil
+	return service.storeCode(ctx, email, code)
 }
 
 // VerifyCode consumes the address's code and starts a session, creating the user if needed.
@@ -73,12 +74,16 @@ func (service *Service) VerifyCode(ctx context.Context, rawEmail, code string) (
 	return response, err
 }
 
-func (service *Service) issueCode(ctx context.Context, email string) error {
+func (service *Service) sendNewCode(ctx context.Context, email string) (string, error) {
 	number, err := rand.Int(rand.Reader, big.NewInt(1_000_000))
 	if err != nil {
-		return fmt.Errorf("generate code: %w", err)
+		return "", fmt.Errorf("generate code: %w", err)
 	}
 	code := fmt.Sprintf("%06d", number)
+	return code, service.Sender.SendCode(ctx, email, code, codeLifetime)
+}
+
+func (service *Service) storeCode(ctx context.Context, email, code string) error {
 	codeHash, err := service.Hasher.HashCode(code)
 	if err != nil {
 		return fmt.Errorf("hash code: %w", err)
@@ -90,7 +95,7 @@ func (service *Service) issueCode(ctx context.Context, email string) error {
 	if err != nil {
 		return fmt.Errorf("store code: %w", err)
 	}
-	return service.Sender.SendCode(ctx, email, code, codeLifetime)
+	return nil
 }
 
 func (service *Service) reserveRequest(ctx context.Context, email string) error {
