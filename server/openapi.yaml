@@ -17,7 +17,7 @@ paths:
     post:
       operationId: requestCode
       summary: Send a six-digit sign-in code, valid once and for 10 minutes
-      description: A new code replaces the previous one.
+      description: A new code replaces the previous one, unless it cannot be mailed.
       requestBody:
         required: true
         content:
@@ -357,6 +357,14 @@ components:
       minimum: 0
       description: At most 1,000,000 major units.
       x-go-type: '*int64'
+    LinePrice:
+      type: integer
+      minimum: 0
+      maximum: 10000000000
+      description: >-
+        The limit is in minor units and the same in every currency, because a
+        line can copy a price that predates a currency change.
+      x-go-type: '*int64'
     Amount:
       type: integer
       minimum: 0
@@ -539,8 +547,8 @@ components:
         productId: {type: string, format: uuid, nullable: true}
         description: {type: string, nullable: true, maxLength: 120}
         qty: {type: integer, minimum: 1, maximum: 9999, x-go-type: '*int64'}
-        unitPriceMinor: {$ref: '#/components/schemas/Price'}
-        unitCostMinor: {$ref: '#/components/schemas/Price'}
+        unitPriceMinor: {$ref: '#/components/schemas/LinePrice'}
+        unitCostMinor: {$ref: '#/components/schemas/LinePrice'}
 
     Expense:
       type: object

@@ -1,8 +1,14 @@
 import WebSocket from 'ws';
-import {createProducts} from '../../src/queries/products';
+import {createProducts, getProduct} from '../../src/queries/products';
 import {addProduct, addSale, buildLine} from '../factories';
 import {setUpGoServer} from '../setUpGoServer';
-import {addSales, listSaleIds, waitForState} from '../setUpPhones';
+import {
+  addPhonePair,
+  addSales,
+  interceptResponse,
+  listSaleIds,
+  waitForState,
+} from '../setUpPhones';
 
 const fixture = setUpGoServer();
 
@@ -86,6 +92,29 @@ test('an invalid record is reported and does not block the others', async () => 
   expect(phone.sync.getState()).toMatchObject({
     pendingCount: 1,
     rejectedRecords: [{id: invalidId, recordType: 'product'}],
+  });
+});
+
+test('a sale syncs although a currency change left its product above the price limit', async () => {
+  const {first, second} = await addPhonePair(fixture, fixture.email);
+  const amounts = {priceMinor: 5_000_000, unitCostMinor: 2_000_000};
+  let product;
+  interceptResponse(first, '/sync/pull', async () => {
+    product = await addProduct(second.database, amounts);
+    await second.sync.waitUntilIdle();
+  });
+  await first.account.changeCurrency('JPY');
+  await first.sync.waitUntilIdle();
+
+  await addSale(
+    first.database,
+    await first.database.read(getProduct, product.id),
+  );
+  await first.sync.waitUntilIdle();
+
+  expect(first.sync.getState()).toMatchObject({
+    pendingCount: 0,
+    rejectedRecords: [],
   });
 });
 

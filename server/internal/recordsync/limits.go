@@ -8,6 +8,9 @@ import (
 const (
 	maxPriceMajor  = 1_000_000
 	maxAmountMajor = 1_000_000_000
+	// The price limit of a currency with four fraction digits, the highest. It applies to sale lines
+	// in every currency, because a line can copy a price that predates a currency change.
+	maxLinePriceMinor = maxPriceMajor * 10_000
 	// The largest integer that the app can read back exactly.
 	maxSafeInteger = 1<<53 - 1
 )

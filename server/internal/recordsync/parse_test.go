@@ -167,6 +167,13 @@ func TestPriceLimitFollowsCurrencyMinorUnit(t *testing.T) {
 	}
 }
 
+func TestSaleLineLimitIsTheSameInEveryCurrency(t *testing.T) {
+	response := parsePush(t, apitest.NewUser(record{"currency": "JPY"}),
+		newSaleWithLine(record{"unitCostMinor": 10_000_000_000}), newSaleWithLine(record{"unitCostMinor": 10_000_000_001}))
+
+	assert.Len(t, response.AcceptedIds, 1)
+}
+
 func TestParsePushRefusesInvalidUser(t *testing.T) {
 	for _, overrides := range []record{{"currency": "usd"}, {"cardFeeBasisPoints": 10_001}, {"cardFeeFixedMinor": "0"}, {"updatedAt": nil}} {
 		_, err := recordsync.ParsePush(apitest.EncodeJSON(apitest.NewPushBody(apitest.NewUser(overrides))))

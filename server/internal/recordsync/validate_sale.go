@@ -29,7 +29,7 @@ func validateSale(sale *saleAggregate, limits amountLimits) error {
 		// A 100% rate plus the fixed fee.
 		checkInteger("cardFeeMinor", sale.CardFeeMinor, 0, limits.maxAmount+limits.maxPrice),
 		checkRule(len(sale.lines) >= 1 && len(sale.lines) <= maxSaleLines, "a sale must have 1 to 99 lines"),
-		checkSaleChildren(sale, limits),
+		checkSaleChildren(sale),
 	)
 	if err != nil {
 		return err
@@ -38,7 +38,7 @@ func validateSale(sale *saleAggregate, limits amountLimits) error {
 	return cmp.Or(checkSaleTotal(sale), checkPaymentSplit(sale), checkStockBalance(sale))
 }
 
-func checkSaleChildren(sale *saleAggregate, limits amountLimits) error {
+func checkSaleChildren(sale *saleAggregate) error {
 	lineIDs := map[uuid.UUID]bool{}
 	for _, line := range sale.lines {
 		err := cmp.Or(
@@ -47,8 +47,8 @@ func checkSaleChildren(sale *saleAggregate, limits amountLimits) error {
 			checkInteger("lineIndex", line.LineIndex, 0, maxSafeInteger),
 			checkOptionalText("description", line.Description, maxDescriptionLength),
 			checkInteger("qty", line.Qty, 1, maxLineQuantity),
-			checkInteger("unitPriceMinor", line.UnitPriceMinor, 0, limits.maxPrice),
-			checkInteger("unitCostMinor", line.UnitCostMinor, 0, limits.maxPrice),
+			checkInteger("unitPriceMinor", line.UnitPriceMinor, 0, maxLinePriceMinor),
+			checkInteger("unitCostMinor", line.UnitCostMinor, 0, maxLinePriceMinor),
 		)
 		if err != nil {
 			return fmt.Errorf("sale line: %w", err)
