@@ -1,4 +1,4 @@
-import {formatTimestamp} from '../domain/dates';
+import {formatTimestamp, getNextTimestamp} from '../domain/dates';
 import {rescaleAmount} from '../domain/money';
 import {RuleError} from '../domain/RuleError';
 import {
@@ -79,7 +79,7 @@ async function replaceCurrency(connection, currency, applyChanges) {
         }
       }
       if (Object.keys(changes).length > 0) {
-        changedRecords.push(applyChanges(record, changes));
+        changedRecords.push(applyChanges(record, changes, table));
       }
     }
     await storeRecords(connection, table, changedRecords);
@@ -93,10 +93,18 @@ export function changeCurrency(connection, currency) {
   );
 }
 
-/** Takes the account's currency, keeping the displayed numbers and every `updatedAt`. */
+/**
+ * Takes the account's currency, keeping the displayed numbers. A rescaled record's `updatedAt`
+ * advances by only 1 ms: it replaces the account's copy if that is still in the previous currency,
+ * and loses to any edit. The settings keep theirs, since the account's are about to replace them.
+ */
 export function adoptCurrency(connection, currency) {
-  return replaceCurrency(connection, currency, (record, changes) => ({
+  return replaceCurrency(connection, currency, (record, changes, table) => ({
     ...record,
     ...changes,
+    ...(table !== USER_SETTINGS && {
+      updatedAt: getNextTimestamp(0, record.updatedAt),
+      dirty: true,
+    }),
   }));
 }

@@ -145,14 +145,23 @@ describe('changeCurrency', () => {
 });
 
 describe('adoptCurrency', () => {
-  test('rescales a product without changing its updatedAt', async () => {
+  test('rescales a product and advances its updatedAt by 1 ms', async () => {
     const {id} = await addProduct(database, {priceMinor: 800});
 
     await database.write(adoptCurrency, 'JPY');
 
     expect(await database.read(getProduct, id)).toMatchObject({
       priceMinor: 8,
-      updatedAt: '2027-06-12T12:00:00.000Z',
+      updatedAt: '2027-06-12T12:00:00.001Z',
+    });
+  });
+
+  test('is not an edit of the settings', async () => {
+    await database.write(adoptCurrency, 'JPY');
+
+    expect(await database.read(getUserSettings)).toMatchObject({
+      updatedAt: '1970-01-01T00:00:00.000Z',
+      dirty: false,
     });
   });
 });

@@ -7,7 +7,7 @@ import {
   setUpPhones,
   syncPhones,
 } from '../../../test/setUpPhones';
-import {getProduct} from '../../queries/products';
+import {getProduct, updateProduct} from '../../queries/products';
 import {getUserSettings, setCardFee} from '../../queries/userSettings';
 
 const fixture = setUpPhones();
@@ -125,6 +125,40 @@ describe('a currency change', () => {
     expect(await getPrice(first, soap)).toBe('5 JPY');
   });
 
+  test('converts a product that another phone pushed just before it', async () => {
+    let soap;
+    interceptResponse(first, '/sync/pull', async () => {
+      soap = await addProduct(second.database, {priceMinor: 500});
+      await second.sync.waitUntilIdle();
+    });
+    await changeToYen(first);
+
+    await second.sync.syncNow();
+    await first.sync.syncNow();
+
+    expect([await getPrice(first, soap), await getPrice(second, soap)]).toEqual(
+      ['5 JPY', '5 JPY'],
+    );
+  });
+
+  test("keeps a later price edit over the other phone's rescaled copy", async () => {
+    await changeToYen(first);
+    first.clock.advanceTime(1000);
+    await first.database.write(updateProduct, {
+      id: product.id,
+      priceMinor: 900,
+    });
+    await first.sync.waitUntilIdle();
+    second.clock.advanceTime(2000);
+
+    await syncPhones(second, first);
+
+    expect([await getPrice(first), await getPrice(second)]).toEqual([
+      '900 JPY',
+      '900 JPY',
+    ]);
+  });
+
   test('stops the sync of a phone that sold meanwhile, which keeps its sale', async () => {
     await second.setOnline(false);
     const sale = await addSale(second.database, product);
@@ -142,7 +176,7 @@ describe('a currency change', () => {
 });
 
 describe('signing in with another currency', () => {
-  test("adopts the account's on a phone without a sale, and keeps updatedAt", async () => {
+  test("adopts the account's on a phone without a sale, and advances updatedAt by only 1 ms", async () => {
     const phone = await fixture.addPhone({currency: 'JPY'});
     const soap = await addProduct(phone.database, {priceMinor: 5});
     phone.clock.advanceTime(1000);
@@ -151,7 +185,7 @@ describe('signing in with another currency', () => {
 
     expect(await phone.database.read(getProduct, soap.id)).toMatchObject({
       priceMinor: 500,
-      updatedAt: '2027-06-12T12:00:00.000Z',
+      updatedAt: '2027-06-12T12:00:00.001Z',
     });
   });
 

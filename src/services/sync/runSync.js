@@ -39,6 +39,18 @@ async function pushInAccountCurrency(run) {
   }
 }
 
+async function exchangeRecords(run) {
+  const {database} = run;
+  const {currency: previousCurrency} = await database.read(getUserSettings);
+  const rejectedRecords = await pushInAccountCurrency(run);
+  const cursor = await pullChanges(run);
+  const {currency} = await database.read(getUserSettings);
+  // Adopting a currency leaves rescaled records to push.
+  return currency === previousCurrency
+    ? {cursor, rejectedRecords}
+    : exchangeRecords(run);
+}
+
 /**
  * One run: push, pull, reconcile. Reconciliation is a local edit, which queues the next run.
  *
@@ -47,8 +59,7 @@ async function pushInAccountCurrency(run) {
  */
 export async function runSync(run) {
   const {database} = run;
-  const rejectedRecords = await pushInAccountCurrency(run);
-  const cursor = await pullChanges(run);
+  const {cursor, rejectedRecords} = await exchangeRecords(run);
   if (cursor !== null && (await database.read(hasConflicts))) {
     await database.write(resolveConflicts);
   }
