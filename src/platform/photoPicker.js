@@ -1,5 +1,5 @@
 import {Linking, Platform} from 'react-native';
-import {FileSystem} from 'react-native-file-access';
+import {Dirs, FileSystem} from 'react-native-file-access';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {checkPhotoSize, PhotoError} from '../domain/photo';
 import {readBinaryFile} from './binaryFiles';
@@ -11,6 +11,18 @@ const ERROR_CODES = {
 };
 // Below 1, both platforms encode the image again: a PNG as PNG, and HEIC or WebP as JPEG.
 const QUALITY = 0.7;
+const TEMPORARY_FILE_PREFIX = 'rn_image_picker_lib_temp_';
+
+// For a photo from the library, Android's picker also leaves a full-size copy in the cache, with the
+// original's metadata. The response does not name that file.
+async function removeCachedCopies() {
+  const names = await FileSystem.ls(Dirs.CacheDir);
+  await Promise.allSettled(
+    names
+      .filter(name => name.startsWith(TEMPORARY_FILE_PREFIX))
+      .map(name => FileSystem.unlink(`${Dirs.CacheDir}/${name}`)),
+  );
+}
 
 async function pickPhoto(source, maxSide) {
   const {didCancel, errorCode, errorMessage, assets} = await LAUNCHERS[source]({
@@ -32,8 +44,8 @@ async function pickPhoto(source, maxSide) {
     checkPhotoSize(fileSize);
     return await readBinaryFile(uri);
   } finally {
-    // `uri` is the picker's temporary copy, which the system would remove eventually.
-    FileSystem.unlink(uri).catch(() => {});
+    // `uri` is a temporary copy too. The system eventually removes a file that stays.
+    await Promise.allSettled([FileSystem.unlink(uri), removeCachedCopies()]);
   }
 }
 

@@ -8,7 +8,9 @@ jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
 jest.mock('react-native-file-access', () => ({
+  Dirs: {CacheDir: '/cache'},
   FileSystem: {
+    ls: jest.fn(async () => []),
     readFile: jest.fn(async () => '/9j/AIA='),
     unlink: jest.fn(async () => {}),
   },
@@ -32,6 +34,30 @@ test('removes the temporary file', async () => {
   await photoPicker.pickPhoto('camera', 1024);
 
   expect(FileSystem.unlink).toHaveBeenCalledWith('file:///tmp/picked.jpg');
+});
+
+test("removes the picker's other copies from the cache, and nothing else", async () => {
+  launchImageLibrary.mockResolvedValue({assets: [ASSET]});
+  FileSystem.ls.mockResolvedValueOnce([
+    'exports',
+    'rn_image_picker_lib_temp_1.jpg',
+  ]);
+
+  await photoPicker.pickPhoto('library', 1024);
+
+  expect(FileSystem.unlink.mock.calls).toEqual([
+    ['file:///tmp/picked.jpg'],
+    ['/cache/rn_image_picker_lib_temp_1.jpg'],
+  ]);
+});
+
+test('resolves to the photo even if the cache cannot be listed', async () => {
+  launchImageLibrary.mockResolvedValue({assets: [ASSET]});
+  FileSystem.ls.mockRejectedValueOnce(new Error('ls failed'));
+
+  const content = await photoPicker.pickPhoto('library', 1024);
+
+  expect(content.byteLength).toBe(5);
 });
 
 test('resolves to null when cancelled', async () => {
