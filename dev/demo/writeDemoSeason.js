@@ -81,7 +81,7 @@ export async function writeDemoSeason(connection, catalog) {
   }));
   const trackedProducts = products.filter(product => product.stock !== null);
 
-  async function openMarket(market, time) {
+  async function createActiveEvent(market, time) {
     const id = await createEvent(getConnectionAt(time), {
       ...market,
       date: formatCalendarDate(time),
@@ -110,7 +110,7 @@ export async function writeDemoSeason(connection, catalog) {
     const startTime = addHours(getDay(daysAgo), startHour);
     const lastStartTime = addDays(startTime, dayCount - 1);
     const endDate = dayCount > 1 ? formatCalendarDate(lastStartTime) : null;
-    const eventId = await openMarket({...market, endDate}, startTime);
+    const eventId = await createActiveEvent({...market, endDate}, startTime);
     for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
       await writeSales(
         saleCount,
@@ -164,7 +164,7 @@ export async function writeDemoSeason(connection, catalog) {
   }
 
   const openingTime = Math.max(now - 2 * HOUR_MS, getDay(0));
-  await openMarket(catalog.weeklyMarket, openingTime);
+  await createActiveEvent(catalog.weeklyMarket, openingTime);
   await writeSales(4, openingTime, now - openingTime);
   await recordStockCounts(
     connection,

@@ -31,7 +31,7 @@ describe('getEventPlan', () => {
     await database.write(endEvent, {id});
   }
 
-  async function planEvent(name) {
+  async function getNewEventPlan(name) {
     const id = await addEvent(database, {name, boothFeeMinor: 3000});
     return database.read(getEventPlan, {id, name}, MARGIN_RANGE);
   }
@@ -44,7 +44,7 @@ describe('getEventPlan', () => {
     await addPastEvent('Riverside', '2027-05-29', 6);
     await addPastEvent('Old Town', '2027-06-05', 20);
 
-    expect(await planEvent('Riverside')).toMatchObject({
+    expect(await getNewEventPlan('Riverside')).toMatchObject({
       isSameMarket: true,
       sourceEventCount: 4,
       packList: [{minimumSold: 5, maximumSold: 9}],
@@ -54,7 +54,7 @@ describe('getEventPlan', () => {
   test('packs from other markets for a first visit', async () => {
     await addPastEvent('Old Town', '2027-06-05', 4);
 
-    expect(await planEvent('Riverside')).toMatchObject({
+    expect(await getNewEventPlan('Riverside')).toMatchObject({
       isSameMarket: false,
       averageProfitMinor: null,
       packList: [{minimumSold: 4, maximumSold: 4}],
@@ -65,7 +65,7 @@ describe('getEventPlan', () => {
     await addActiveEvent(database, {name: 'Riverside'});
     await addSale(database, honey);
 
-    expect((await planEvent('Riverside')).packList).toEqual([]);
+    expect((await getNewEventPlan('Riverside')).packList).toEqual([]);
   });
 
   test('averages the profit of the market', async () => {
@@ -73,14 +73,14 @@ describe('getEventPlan', () => {
     await addPastEvent('Riverside', '2027-05-08', 5);
     await addPastEvent('Old Town', '2027-06-05', 20);
 
-    expect((await planEvent('Riverside')).averageProfitMinor).toBe(1750);
+    expect((await getNewEventPlan('Riverside')).averageProfitMinor).toBe(1750);
   });
 
   test('takes the gross margin only from sales in the range', async () => {
     await addSaleAt('2026-06-30T17:00', {discountMinor: 400});
     await addSaleAt('2026-07-01T17:00');
 
-    expect((await planEvent('Riverside')).salesNeededMinor).toBe(4800);
+    expect((await getNewEventPlan('Riverside')).salesNeededMinor).toBe(4800);
   });
 });
 

@@ -25,7 +25,7 @@ function restockHoney(quantity) {
   return database.write(restockProduct, {productId: honey.id, quantity});
 }
 
-function countHoney(countedQuantity) {
+function recordCount(countedQuantity) {
   return database.write(recordStockCounts, [
     {productId: honey.id, countedQuantity},
   ]);
@@ -76,7 +76,7 @@ describe('recordStockCounts', () => {
   test('stores the difference from a negative stock', async () => {
     await addSale(database, honey, {qty: 12});
 
-    await countHoney(4);
+    await recordCount(4);
 
     expect((await listMoves())[0]).toMatchObject({
       countedQuantity: 4,
@@ -85,7 +85,7 @@ describe('recordStockCounts', () => {
   });
 
   test('is the base for later sales', async () => {
-    await countHoney(4);
+    await recordCount(4);
 
     await addSale(database, honey);
 

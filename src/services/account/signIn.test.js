@@ -123,9 +123,14 @@ describe('a fresh install', () => {
     });
   });
 
-  test('sends a code again only once the lock has ended', async () => {
+  test('sends no code during the lock', async () => {
     await enterWrongCodes(6);
+
     expect(phone.requestUrls).toHaveLength(5);
+  });
+
+  test('sends a code again once the lock has ended', async () => {
+    await enterWrongCodes(5);
 
     phone.clock.setTime('2027-06-12T12:10:00.000Z');
     await enterWrongCodes(1);

@@ -70,6 +70,11 @@ describe('signing out', () => {
     ]);
     expect(first.settingsStore.listKeys()).toEqual([]);
     expect(await first.sessionStore.getToken()).toBeNull();
+  });
+
+  test('returns to the welcome screen', async () => {
+    await first.account.signOut();
+
     expect(first.account.getState()).toMatchObject({
       status: 'noAccount',
       hasPassedWelcome: false,

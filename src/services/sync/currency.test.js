@@ -189,10 +189,16 @@ describe('signing in with another currency', () => {
     });
   });
 
-  test('reports the adopted currency until it is dismissed, also after a restart', async () => {
+  test('reports the adopted currency, also after a restart', async () => {
     const phone = await fixture.addSignedInPhone({currency: 'JPY'});
+
     await phone.restart();
+
     expect(phone.sync.getState().adoptedCurrency).toBe('USD');
+  });
+
+  test('does not report a dismissed currency after a restart', async () => {
+    const phone = await fixture.addSignedInPhone({currency: 'JPY'});
 
     await phone.sync.dismissAdoptedCurrency();
     await phone.restart();
