@@ -1,13 +1,11 @@
-import fs from 'node:fs';
-import path from 'node:path';
 import axios from 'axios';
 import {Client} from 'pg';
 import {startBackend} from '../dev/server/index';
+import {readServerSql} from './readServerSql';
 
 /** Includes a first `go build`. */
 export const GO_SERVER_START_TIMEOUT_MS = 300_000;
 
-const SQL_DIRECTORY = path.join(__dirname, '../server/internal/recordsync/sql');
 const PURGE_TABLES = ['sales', 'expenses', 'products', 'events'];
 const PURGE_BATCH_SIZE = 1000;
 
@@ -25,10 +23,7 @@ export async function startGoServer() {
         [email],
       );
       for (const table of PURGE_TABLES) {
-        const sql = fs.readFileSync(
-          path.join(SQL_DIRECTORY, `purge_${table}.sql`),
-          'utf8',
-        );
+        const sql = readServerSql(`purge_${table}`);
         await client.query(sql, [rows[0].id, 'infinity', PURGE_BATCH_SIZE]);
       }
     } finally {

@@ -41,14 +41,16 @@ export function getPresetRange(preset, today) {
   return RANGE_PRESETS[preset](today);
 }
 
+export function countDaysBetween(startDate, endDate) {
+  return differenceInCalendarDays(
+    parseCalendarDate(endDate),
+    parseCalendarDate(startDate),
+  );
+}
+
 /** @param {DateRange} range */
 export function countRangeDays({startDate, endDate}) {
-  return (
-    differenceInCalendarDays(
-      parseCalendarDate(endDate),
-      parseCalendarDate(startDate),
-    ) + 1
-  );
+  return countDaysBetween(startDate, endDate) + 1;
 }
 
 /** The part of a range in each calendar month, oldest first. */

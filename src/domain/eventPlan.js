@@ -1,15 +1,8 @@
-import {differenceInCalendarDays} from 'date-fns';
-import {addCalendarDays, parseCalendarDate} from './dates';
+import {countDaysBetween} from './dateRange';
+import {addCalendarDays} from './dates';
 import {isOnSale} from './product';
 
 const DAYS_PER_WEEK = 7;
-
-function countDaysBetween(startDate, endDate) {
-  return differenceInCalendarDays(
-    parseCalendarDate(endDate),
-    parseCalendarDate(startDate),
-  );
-}
 
 /**
  * The event's dates moved by whole weeks, to the first start that is after its last day and not

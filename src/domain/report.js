@@ -1,6 +1,6 @@
 import {eachMonthOfInterval, format} from 'date-fns';
 import {parseCalendarDate} from './dates';
-import {getMarketKey} from './market';
+import {calculateAverageProfit, getMarketKey} from './market';
 import {scaleRounded, sumBy} from './money';
 import {rankBy} from './ranking';
 
@@ -67,22 +67,12 @@ export function rankMarkets(events) {
     const key = getMarketKey(event.name);
     eventsByKey.set(key, [...(eventsByKey.get(key) ?? []), event]);
   }
-  const markets = [...eventsByKey].map(([id, marketEvents]) => {
-    const totalProfitMinor = sumBy(
-      marketEvents,
-      event => event.totals.profitMinor,
-    );
-    return {
-      id,
-      name: marketEvents.at(-1).name,
-      eventCount: marketEvents.length,
-      totalProfitMinor,
-      averageProfitMinor: scaleRounded(
-        totalProfitMinor,
-        1,
-        marketEvents.length,
-      ),
-    };
-  });
+  const markets = [...eventsByKey].map(([id, marketEvents]) => ({
+    id,
+    name: marketEvents.at(-1).name,
+    eventCount: marketEvents.length,
+    totalProfitMinor: sumBy(marketEvents, event => event.totals.profitMinor),
+    averageProfitMinor: calculateAverageProfit(marketEvents),
+  }));
   return rankBy(markets, market => market.averageProfitMinor);
 }

@@ -1,5 +1,6 @@
 import {Dirs, FileSystem} from 'react-native-file-access';
 import Share from 'react-native-share';
+import {createDirectoryIfMissing} from './createDirectoryIfMissing';
 
 // On Android, react-native-share can only hand out files under the cache directory.
 const EXPORT_DIRECTORY = `${Dirs.CacheDir}/exports`;
@@ -27,10 +28,7 @@ async function checkFreeSpace(byteCount) {
 /** @type {import('../services/csv/writeExport').ExportFiles} */
 export const exportFiles = {
   async createFile(name) {
-    // On Android, mkdir rejects if the directory exists.
-    if (!(await FileSystem.exists(EXPORT_DIRECTORY))) {
-      await FileSystem.mkdir(EXPORT_DIRECTORY);
-    }
+    await createDirectoryIfMissing(EXPORT_DIRECTORY);
     await FileSystem.writeFile(getPath(name), BYTE_ORDER_MARK_BASE64, 'base64');
   },
   async appendText(name, text) {

@@ -1,5 +1,6 @@
 import {Dirs, FileSystem} from 'react-native-file-access';
 import {readBinaryFile, writeBinaryFile} from './binaryFiles';
+import {createDirectoryIfMissing} from './createDirectoryIfMissing';
 
 // The iOS container moves between launches, so paths are derived from ids and never stored.
 const PHOTO_DIRECTORY = `${Dirs.DocumentDir}/photos`;
@@ -10,17 +11,10 @@ function getPath(id) {
   return `${PHOTO_DIRECTORY}/${id}${EXTENSION}`;
 }
 
-async function createDirectoryIfMissing() {
-  // On Android, mkdir rejects an existing directory.
-  if (!(await FileSystem.exists(PHOTO_DIRECTORY))) {
-    await FileSystem.mkdir(PHOTO_DIRECTORY);
-  }
-}
-
 /** @type {import('../services/photos/createPhotoService').PhotoFiles} */
 export const photoFiles = {
   async listIds() {
-    await createDirectoryIfMissing();
+    await createDirectoryIfMissing(PHOTO_DIRECTORY);
     const names = await FileSystem.ls(PHOTO_DIRECTORY);
     return names
       .filter(name => name.endsWith(EXTENSION))
@@ -32,7 +26,7 @@ export const photoFiles = {
   readPhoto: id => readBinaryFile(getPath(id)),
 
   async writePhoto(id, content) {
-    await createDirectoryIfMissing();
+    await createDirectoryIfMissing(PHOTO_DIRECTORY);
     // After a crash, the partial file is listed as an unreferenced photo, and so removed.
     const partialPath = getPath(`${id}.partial`);
     await writeBinaryFile(partialPath, content);

@@ -19,7 +19,7 @@ async function getSoldQuantities(connection, eventId) {
  * What past sales suggest for a planned event.
  *
  * @param {{id: string, name: string}} event
- * @param {import('./totals').DateRange} marginRange The sales that give the gross margin.
+ * @param {import('../domain/dateRange').DateRange} marginRange The sales that give the gross margin.
  */
 export async function getEventPlan(connection, event, marginRange) {
   const endedEvents = (await listEventNames(connection)).filter(

@@ -1,4 +1,5 @@
 import {CARD_FEES_CATEGORY} from '../domain/expense';
+import {combineFilters} from './filters';
 import {decodeRows} from './records';
 import {EXPENSES} from './tables';
 
@@ -7,25 +8,25 @@ const END_OF_TIME = '9999-99';
 /**
  * Expenses with their `eventName`, latest first.
  *
- * @param {{eventId?: string, range?: import('./totals').DateRange, isDailyLog?: boolean,
+ * @param {{eventId?: string, range?: import('../domain/dateRange').DateRange, isDailyLog?: boolean,
  *   category?: string}} filter `isDailyLog` selects the expenses with no event.
  */
 export async function listExpenses(
   connection,
   {eventId, range, isDailyLog, category},
 ) {
-  const filters = [
+  const {condition, parameters} = combineFilters([
     ['deleted_at IS NULL'],
     eventId && ['event_id = ?', eventId],
     isDailyLog && ['event_id IS NULL'],
     range && ['date BETWEEN ? AND ?', range.startDate, range.endDate],
     category && ['category = ?', category],
-  ].filter(Boolean);
+  ]);
   const rows = await connection.query(
     `SELECT *, (SELECT name FROM events WHERE events.id = event_id) AS event_name
-     FROM expenses WHERE ${filters.map(([condition]) => condition).join(' AND ')}
+     FROM expenses WHERE ${condition}
      ORDER BY date DESC, created_at DESC, id DESC`,
-    filters.flatMap(([, ...parameters]) => parameters),
+    parameters,
   );
   return decodeRows(EXPENSES, rows);
 }

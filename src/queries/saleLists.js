@@ -1,3 +1,4 @@
+import {combineFilters} from './filters';
 import {encodeList, findRecord, JSON_LIST, selectRecords} from './records';
 import {EVENTS, SALES} from './tables';
 import {listDailyTotals} from './totals';
@@ -35,7 +36,7 @@ export async function getSale(connection, id) {
 /**
  * One page of sales with their lines, newest first.
  *
- * @param {{eventId?: string, day?: string, range?: import('./totals').DateRange,
+ * @param {{eventId?: string, day?: string, range?: import('../domain/dateRange').DateRange,
  *   isDailyLog?: boolean, after?: object, limit?: number}} options
  *   `isDailyLog` selects the sales with no event. `after` is the last sale of the previous page.
  */
@@ -43,7 +44,7 @@ export async function listSales(
   connection,
   {eventId, day, range, isDailyLog, after, limit = SALES_PAGE_SIZE} = {},
 ) {
-  const filters = [
+  const {condition, parameters} = combineFilters([
     ['deleted_at IS NULL'],
     eventId && ['event_id = ?', eventId],
     isDailyLog && ['event_id IS NULL'],
@@ -55,13 +56,13 @@ export async function listSales(
       after.soldAt,
       after.id,
     ],
-  ].filter(Boolean);
+  ]);
   const sales = await selectRecords(
     connection,
     SALES,
-    `WHERE ${filters.map(([condition]) => condition).join(' AND ')}
+    `WHERE ${condition}
      ORDER BY day DESC, sold_at DESC, id DESC LIMIT ?`,
-    [...filters.flatMap(([, ...parameters]) => parameters), limit],
+    [...parameters, limit],
   );
   return attachSaleLines(connection, sales);
 }

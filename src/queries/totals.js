@@ -15,7 +15,7 @@ import {encodeList, JSON_LIST} from './records';
  * @property {number} profitMinor
  * @property {number|null} marginTenths
  *
- * @typedef {{startDate: string, endDate: string}} DateRange Inclusive, YYYY-MM-DD.
+ * @typedef {import('../domain/dateRange').DateRange} DateRange
  */
 
 const SUMMED_FIELDS = [
