@@ -1,14 +1,14 @@
 import './configurePlatform';
 import {createRoot} from 'react-dom/client';
-import {renderDesk} from './renderDesk';
+import {renderDesktop} from './renderDesktop';
 import {renderPhone} from './renderPhone';
 
 // Wider than any tablet in portrait.
-const MIN_DESK_WIDTH = 1000;
+const MIN_DESKTOP_WIDTH = 1000;
 
 const root = createRoot(document.getElementById('root'));
-if (window.innerWidth >= MIN_DESK_WIDTH) {
-  renderDesk(root);
+if (window.innerWidth >= MIN_DESKTOP_WIDTH) {
+  renderDesktop(root);
 } else {
   renderPhone(root);
 }

@@ -50,7 +50,7 @@ h1 {
   font-weight: normal;
 }
 
-.desk {
+.desktop {
   flex: 1;
   display: flex;
   align-items: center;

@@ -16,7 +16,7 @@ import {useProducts} from './useProducts';
 export function useImportFile() {
   const {filePicker} = useServices();
   const [progress, setProgress] = useState(0);
-  const reading = useMutation({
+  const readMutation = useMutation({
     mutationFn: async file => ({
       id: createUuid(),
       name: file.name,
@@ -24,27 +24,27 @@ export function useImportFile() {
     }),
     gcTime: 0,
   });
-  const picking = useMutation({
+  const pickMutation = useMutation({
     mutationFn: () => filePicker.pickFile(),
     onSuccess(file) {
       if (file) {
         setProgress(0);
-        reading.mutate(file);
+        readMutation.mutate(file);
       }
     },
   });
 
   function pickFile() {
     // The native picker rejects a second call while it is open.
-    if (!picking.isPending) {
-      picking.mutate();
+    if (!pickMutation.isPending) {
+      pickMutation.mutate();
     }
   }
 
   return {
-    data: picking.isError ? undefined : reading.data,
-    error: picking.error ?? reading.error,
-    isReading: reading.isPending,
+    data: pickMutation.isError ? undefined : readMutation.data,
+    error: pickMutation.error ?? readMutation.error,
+    isReading: readMutation.isPending,
     progress,
     pickFile,
   };
@@ -58,8 +58,8 @@ export function useImportFile() {
 export function useImportPreview(file, choices) {
   const {currency} = useFormatter();
   const [progress, setProgress] = useState(0);
-  const products = useProducts();
-  const mapping = useQuery({
+  const productsQuery = useProducts();
+  const mappingQuery = useQuery({
     queryKey: ['importMapping', file.id, choices, currency],
     queryFn: () =>
       mapImportFile(file.table, {...choices, currency}, setProgress),
@@ -68,17 +68,17 @@ export function useImportPreview(file, choices) {
   });
   const data = useMemo(
     () =>
-      mapping.data &&
-      products.data &&
-      skipExisting(mapping.data, products.data),
-    [mapping.data, products.data],
+      mappingQuery.data &&
+      productsQuery.data &&
+      skipExisting(mappingQuery.data, productsQuery.data),
+    [mappingQuery.data, productsQuery.data],
   );
 
   return {
     data,
-    isError: products.isError,
-    refetch: products.refetch,
-    mappingError: mapping.error,
+    isError: productsQuery.isError,
+    refetch: productsQuery.refetch,
+    mappingError: mappingQuery.error,
     progress,
   };
 }

@@ -3,9 +3,9 @@ import Button from '../components/common/Button';
 import Screen from '../components/common/Screen';
 import ScreenBody from '../components/common/ScreenBody';
 import ScreenFooter from '../components/common/ScreenFooter';
+import ImportErrorState from '../components/csv/ImportErrorState';
 import ImportIntro from '../components/csv/ImportIntro';
 import ImportPreview from '../components/csv/ImportPreview';
-import ImportRefusal from '../components/csv/ImportRefusal';
 import TaskProgress from '../components/csv/TaskProgress';
 import {useConfirm} from '../context/ConfirmContext';
 import {useFormatter} from '../context/FormatterContext';
@@ -19,7 +19,7 @@ function FileChooser({file}) {
     <>
       {file.error ? (
         <ScreenBody isScrollable={false}>
-          <ImportRefusal error={file.error} />
+          <ImportErrorState error={file.error} />
         </ScreenBody>
       ) : (
         <ImportIntro />

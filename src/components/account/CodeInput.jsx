@@ -25,10 +25,10 @@ export default function CodeInput({code, error, isLocked, onChange, onSubmit}) {
       };
     }
     const isActive = index === activeIndex;
-    const restingColor = isActive ? colors.text : colors.outline;
+    const outlineColor = isActive ? colors.text : colors.outline;
     return {
       backgroundColor: colors.surface,
-      borderColor: error ? colors.loss : restingColor,
+      borderColor: error ? colors.loss : outlineColor,
       borderWidth: error || isActive ? 2 : 1,
     };
   }

@@ -11,17 +11,17 @@ const MIN_HEIGHT_FOR_CENTERING = 1000;
 export default function SignInHero({title, message}) {
   const {height} = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isSpacious =
+  const hasIllustration =
     height >= MIN_HEIGHT_FOR_ILLUSTRATION && !isKeyboardVisible;
   const isCentered = height >= MIN_HEIGHT_FOR_CENTERING;
   return (
     <View
       style={[
         styles.hero,
-        isSpacious && styles.spacious,
+        hasIllustration && styles.illustrated,
         isCentered && styles.centered,
       ]}>
-      {isSpacious && <StallIllustration />}
+      {hasIllustration && <StallIllustration />}
       <View style={styles.text}>
         <Text role="heading" variant="display" align="center">
           {title}
@@ -40,7 +40,7 @@ export default function SignInHero({title, message}) {
 
 const styles = StyleSheet.create({
   hero: {paddingBottom: 8, alignItems: 'center', gap: 20},
-  spacious: {paddingTop: 16, paddingBottom: 16},
+  illustrated: {paddingTop: 16, paddingBottom: 16},
   centered: {marginTop: 'auto'},
   text: {gap: 6},
   message: {fontFamily: FONTS.medium},

@@ -8,9 +8,9 @@ import ErrorState from '../common/ErrorState';
 import ScreenBody from '../common/ScreenBody';
 import ScreenFooter from '../common/ScreenFooter';
 import ColumnChoices from './ColumnChoices';
+import ImportErrorState from './ImportErrorState';
 import ImportPreviewHeader from './ImportPreviewHeader';
 import ImportPreviewList from './ImportPreviewList';
-import ImportRefusal from './ImportRefusal';
 import TaskProgress from './TaskProgress';
 
 /** `importProgress` is null until `onImport(preview)` has started the import. */
@@ -44,7 +44,7 @@ export default function ImportPreview({
     }
     return (
       query.mappingError && (
-        <ImportRefusal isInline error={query.mappingError} />
+        <ImportErrorState isInline error={query.mappingError} />
       )
     );
   }

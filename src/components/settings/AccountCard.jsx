@@ -48,7 +48,7 @@ export default function AccountCard() {
       {email ? (
         <SyncStatusRow onSignIn={handleSignIn} />
       ) : (
-        <View style={styles.invitation}>
+        <View style={styles.signInPrompt}>
           <Text color="textSecondary">{t('account:signInHint')}</Text>
           <Button label={t('signIn')} isCompact onPress={handleSignIn} />
         </View>
@@ -59,5 +59,5 @@ export default function AccountCard() {
 
 const styles = StyleSheet.create({
   accountRow: {paddingVertical: 15},
-  invitation: {padding: 16, paddingTop: 12, gap: 12},
+  signInPrompt: {padding: 16, paddingTop: 12, gap: 12},
 });

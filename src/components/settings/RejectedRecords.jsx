@@ -78,7 +78,9 @@ export default function RejectedRecords() {
         ))}
         {hiddenCount > 0 && (
           <ListRow
-            title={t('more', {countText: formatter.formatInteger(hiddenCount)})}
+            title={t('more', {
+              formattedCount: formatter.formatInteger(hiddenCount),
+            })}
             color="textSecondary"
           />
         )}

@@ -30,7 +30,7 @@ function getDetail({status, progress, pendingCount}, kind, t, {formatInteger}) {
   return pendingCount > 0
     ? t(pendingKey, {
         count: pendingCount,
-        countText: formatInteger(pendingCount),
+        formattedCount: formatInteger(pendingCount),
       })
     : t(IDLE_DETAIL_KEYS[status] ?? 'noPending');
 }

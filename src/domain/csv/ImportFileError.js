@@ -1,4 +1,4 @@
-/** A file that cannot be imported at all. `code` is a key of the `import.refusals` translations. */
+/** A file that cannot be imported at all. `code` is a key of the `import.fileErrors` translations. */
 export class ImportFileError extends Error {
   constructor(code, message, {rowNumber, cause} = {}) {
     super(message, {cause});

@@ -3,9 +3,9 @@ import LatestEmail from './LatestEmail';
 const MAILBOX_URL = import.meta.env.VITE_MAILBOX_URL;
 
 /** Shows the app in a phone-sized frame, which gives it a phone's window dimensions. */
-export function renderDesk(root) {
+export function renderDesktop(root) {
   root.render(
-    <main className="desk">
+    <main className="desktop">
       <iframe className="phone" title="Awning" src={`/${location.search}`} />
       <aside className="sidebar">
         <h1>Awning preview</h1>

@@ -3,8 +3,8 @@ import {ImportFileError} from '../../domain/csv/ImportFileError';
 import EmptyState from '../common/EmptyState';
 
 /** Says why a file cannot be imported, and how to save one that can. */
-export default function ImportRefusal({error, isInline}) {
-  const {t} = useTranslation('csv', {keyPrefix: 'import.refusals'});
+export default function ImportErrorState({error, isInline}) {
+  const {t} = useTranslation('csv', {keyPrefix: 'import.fileErrors'});
   const code = error instanceof ImportFileError ? error.code : 'unreadable';
   return (
     <EmptyState
