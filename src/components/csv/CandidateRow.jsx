@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../context/FormatterContext';
 import {isOnSale} from '../../domain/product';
+import Amount from '../common/Amount';
 import Text from '../common/Text';
 
 /** A product that the import would add. The name is never truncated, as it ends in the variant. */
@@ -23,7 +24,7 @@ export default function CandidateRow({product}) {
         <Text variant="bodyStrong" style={styles.name}>
           {product.name}
         </Text>
-        <Text variant="bodyStrong">{formatAmount(product.priceMinor)}</Text>
+        <Amount amountMinor={product.priceMinor} />
       </View>
       <Text variant="caption" color="textSecondary">
         {details.filter(Boolean).join(' · ')}

@@ -4,6 +4,7 @@ import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 import RowCard from '../common/RowCard';
 import ScreenBody from '../common/ScreenBody';
+import SectionHeader from '../common/SectionHeader';
 
 const SOURCE_ICONS = {shop: 'storefront-outline', sheet: 'table-large'};
 
@@ -12,6 +13,7 @@ export default function ImportIntro() {
   return (
     <ScreenBody>
       <EmptyState isInline title={t('title')} message={t('message')} />
+      <SectionHeader title={t('sources')} />
       <RowCard>
         {Object.entries(SOURCE_ICONS).map(([source, icon]) => (
           <ListRow

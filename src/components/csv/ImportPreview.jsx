@@ -54,7 +54,13 @@ export default function ImportPreview({
       return <TaskProgress label={t('adding')} fraction={importProgress} />;
     }
     if (query.mappingError || preview?.candidates.length === 0) {
-      return <Button label={t('chooseAnother')} onPress={onPickFile} />;
+      return (
+        <Button
+          icon="folder-open-outline"
+          label={t('chooseAnother')}
+          onPress={onPickFile}
+        />
+      );
     }
     if (!query.data && !needsColumns) {
       return <TaskProgress label={t('checking')} fraction={query.progress} />;
