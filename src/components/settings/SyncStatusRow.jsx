@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useFormatter} from '../../context/FormatterContext';
 import {useSession} from '../../context/SessionContext';
 import {useSyncState} from '../../hooks/useSessionState';
@@ -12,6 +12,9 @@ import Notice from '../common/Notice';
 import ProgressBar from '../common/ProgressBar';
 import Text from '../common/Text';
 import PhotoSyncNotice from '../photos/PhotoSyncNotice';
+
+// Below this width, a button beside the status would wrap it to four or five lines.
+const MIN_INLINE_BUTTON_WIDTH = 360;
 
 const IDLE_DETAIL_KEYS = {
   [SyncStatus.SYNCED]: 'upToDate',
@@ -42,6 +45,21 @@ export default function SyncStatusRow({onSignIn}) {
   const syncState = useSyncState();
   const {kind, label, icon, color} = useSyncIndicator();
   const {progress, error} = syncState;
+  const {width, fontScale} = useWindowDimensions();
+  const isButtonInline = width / fontScale >= MIN_INLINE_BUTTON_WIDTH;
+
+  const button =
+    kind === AccountStatus.EXPIRED ? (
+      <Button label={t('signIn')} isCompact onPress={onSignIn} />
+    ) : (
+      <Button
+        label={t('syncNow')}
+        variant="tonal"
+        isCompact
+        disabled={kind === SyncStatus.SYNCING}
+        onPress={() => sync.syncNow()}
+      />
+    );
 
   return (
     <View style={styles.container}>
@@ -55,17 +73,7 @@ export default function SyncStatusRow({onSignIn}) {
             {getDetail(syncState, kind, t, formatter)}
           </Text>
         </View>
-        {kind === AccountStatus.EXPIRED ? (
-          <Button label={t('signIn')} isCompact onPress={onSignIn} />
-        ) : (
-          <Button
-            label={t('syncNow')}
-            variant="tonal"
-            isCompact
-            disabled={kind === SyncStatus.SYNCING}
-            onPress={() => sync.syncNow()}
-          />
-        )}
+        {isButtonInline && button}
       </View>
       {progress?.totalCount > 0 && (
         <ProgressBar fraction={progress.completedCount / progress.totalCount} />
@@ -82,6 +90,7 @@ export default function SyncStatusRow({onSignIn}) {
         />
       )}
       <PhotoSyncNotice />
+      {!isButtonInline && button}
     </View>
   );
 }
