@@ -12,6 +12,7 @@ import {
 } from './support/account';
 import {
   closeSheet,
+  disableSnackbarTimeout,
   getButton,
   getFigure,
   getText,
@@ -19,7 +20,7 @@ import {
   openTab,
   seedProduct,
 } from './support/app';
-import {getProductButton} from './support/products';
+import {getProductButton, openSetting} from './support/products';
 import {addToCart, getCart} from './support/selling';
 import {expect, test} from './support/test';
 
@@ -197,6 +198,30 @@ test.describe('after a 401', () => {
     await answerDialog(page, 'Erase and sign out');
 
     await expect(getButton(page, 'Use without account')).toBeVisible();
+  });
+
+  test('offers Sign-in in place of an account deletion', async ({page}) => {
+    await openSignedIn(page, createEmail());
+    await expireSession(page);
+    await getButton(page, 'Not now').click();
+    await startAction(page, 'Delete account and cloud data');
+
+    await answerDialog(page, 'Sign in');
+
+    await expect(getSignInHeading(page)).toBeVisible();
+  });
+
+  test('offers Sign-in in place of a currency change', async ({page}) => {
+    await disableSnackbarTimeout(page);
+    await openSignedIn(page, createEmail());
+    await openSetting(page, 'Currency');
+    await expireSession(page);
+    await page.getByRole('radio', {name: 'EUR'}).click();
+    await answerDialog(page, 'Change currency');
+
+    await getButton(page.getByRole('status'), 'Sign in').click();
+
+    await expect(getSignInHeading(page)).toBeVisible();
   });
 
   test('goes on selling when Sign-in is dismissed', async ({page}) => {

@@ -1,8 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../context/ConfirmContext';
 import {useSession} from '../context/SessionContext';
 import {useSnackbar} from '../context/SnackbarContext';
+import {ROUTES} from '../navigation/routes';
 import {AccountStatus} from '../services/account/AccountStatus';
 import {Outcome} from '../services/account/Outcome';
 import {useShowError} from './useErrorMessage';
@@ -14,6 +16,7 @@ import {useOutcomeMessage} from './useOutcomeMessage';
  */
 export function useAccountActions() {
   const {t} = useTranslation('account');
+  const navigation = useNavigation();
   const {account} = useSession();
   const confirm = useConfirm();
   const {showSnackbar} = useSnackbar();
@@ -111,12 +114,16 @@ export function useAccountActions() {
     });
   }
 
-  function showDeletionFailure(result) {
-    return confirm({
+  async function showDeletionFailure(result) {
+    const dialog = {
       title: t('deleteFailed'),
       message: getOutcomeMessage(result),
-      cancelLabel: null,
-    });
+    };
+    if (result.outcome !== Outcome.SESSION_EXPIRED) {
+      await confirm({...dialog, cancelLabel: null});
+    } else if (await confirm({...dialog, confirmLabel: t('settings:signIn')})) {
+      navigation.navigate(ROUTES.signIn);
+    }
   }
 
   async function deleteAccount() {

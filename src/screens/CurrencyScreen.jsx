@@ -13,15 +13,11 @@ import {convertToMinor, rescaleAmount} from '../domain/money';
 import {useChangeCurrency} from '../hooks/useChangeCurrency';
 import {useShowError} from '../hooks/useErrorMessage';
 import {useIsCurrencyLocked} from '../hooks/useUserSettings';
+import {ROUTES} from '../navigation/routes';
 import {Outcome} from '../services/account/Outcome';
 
 // In major units. Its fraction shows the rounding in a currency without decimals.
 const EXAMPLE_PRICE = 8.5;
-
-const FAILURE_KEYS = {
-  [Outcome.SYNC_FAILED]: 'syncFailed',
-  [Outcome.SESSION_EXPIRED]: 'sessionExpired',
-};
 
 export default function CurrencyScreen({navigation}) {
   const {t} = useTranslation('products', {keyPrefix: 'currency'});
@@ -51,8 +47,17 @@ export default function CurrencyScreen({navigation}) {
   function handleOutcome({outcome}) {
     if (outcome === Outcome.DONE) {
       navigation.goBack();
+    } else if (outcome === Outcome.SESSION_EXPIRED) {
+      showSnackbar({
+        message: t('sessionExpired'),
+        isError: true,
+        action: {
+          label: t('signIn'),
+          onPress: () => navigation.navigate(ROUTES.signIn),
+        },
+      });
     } else {
-      showSnackbar({message: t(FAILURE_KEYS[outcome]), isError: true});
+      showSnackbar({message: t('syncFailed'), isError: true});
     }
   }
 

@@ -22,6 +22,14 @@ function Hint({children}) {
   );
 }
 
+/** The key of the screen's strings in the `account` translations. */
+function getVariant({ownerEmail, hasPassedWelcome}) {
+  if (ownerEmail) {
+    return 'expired';
+  }
+  return hasPassedWelcome ? 'firstSignIn' : 'welcome';
+}
+
 export default function SignInScreen({navigation}) {
   const {t} = useTranslation('account');
   const {account} = useSession();
@@ -29,6 +37,7 @@ export default function SignInScreen({navigation}) {
   const getOutcomeMessage = useOutcomeMessage();
   // Read once, so that the wording stays the same while the screen slides away.
   const [{email: ownerEmail, hasPassedWelcome}] = useState(account.getState);
+  const variant = getVariant({ownerEmail, hasPassedWelcome});
 
   async function handleSubmit(values, {setFieldError, setStatus}) {
     const email = normalizeEmail(values.email);
@@ -54,18 +63,19 @@ export default function SignInScreen({navigation}) {
     <Screen type={hasPassedWelcome ? 'close' : 'tab'}>
       <ScreenBody hasBottomInset>
         <SignInHero
-          title={t(ownerEmail ? 'expired.title' : 'appName')}
-          message={t(ownerEmail ? 'expired.message' : 'tagline')}
+          title={t(`${variant}.title`)}
+          message={t(`${variant}.message`)}
         />
         <EmailForm ownerEmail={ownerEmail} onSubmit={handleSubmit} />
-        {!ownerEmail && <Hint>{t('signInHint')}</Hint>}
+        {variant === 'welcome' && <Hint>{t('signInHint')}</Hint>}
+        {variant === 'firstSignIn' && <Hint>{t('newAccountHint')}</Hint>}
         <View style={styles.footer}>
           <Button
             variant="outline"
-            label={t(ownerEmail ? 'expired.dismiss' : 'skip')}
+            label={t(`${variant}.dismiss`)}
             onPress={handleDismiss}
           />
-          <Hint>{t(ownerEmail ? 'expired.hint' : 'skipHint')}</Hint>
+          <Hint>{t(`${variant}.hint`)}</Hint>
         </View>
       </ScreenBody>
     </Screen>
