@@ -13,8 +13,15 @@ import {
   seedFrancAccount,
   seedSale,
   submitSignIn,
+  waitForDialogButton,
 } from '../support/account';
-import {getButton, getField, openApp, seedProduct} from '../support/app';
+import {
+  disableSnackbarTimeout,
+  getButton,
+  getField,
+  openApp,
+  seedProduct,
+} from '../support/app';
 import {API_URL} from '../support/ports';
 import {test} from '../support/scene';
 
@@ -60,6 +67,15 @@ test('sign-in', async ({page, captureState}) => {
   await captureState('account-welcome-locked');
 });
 
+test('a resent code', async ({page, captureState}) => {
+  await disableSnackbarTimeout(page);
+  await page.goto('/');
+  await requestCode(page, createEmail());
+  await getButton(page, 'Send a new code').click();
+  await page.getByText('New code sent').waitFor();
+  await captureState('account-code-resent');
+});
+
 test('sign-in conflicts', async ({page, captureState}) => {
   const email = createEmail();
   await openSignedIn(page, email);
@@ -72,12 +88,17 @@ test('sign-in conflicts', async ({page, captureState}) => {
 
   await submitSignIn(page, createEmail());
   await getDialog(page, 'This phone has another account’s records').waitFor();
+  await waitForDialogButton(page, 'Erase and sign in');
   await captureState('account-other-owner');
   await answerDialog(page, 'Cancel');
 
   await submitSignIn(page, email);
   await getDialog(page, 'Your old account was deleted').waitFor();
   await captureState('account-recreated');
+
+  await answerDialog(page, 'Erase them instead');
+  await waitForDialogButton(page, 'Erase and sign in');
+  await captureState('account-recreated-erase');
 });
 
 test('sign-in in another currency', async ({

@@ -5,9 +5,12 @@ import {
   getText,
   holdStatement,
   openApp,
+  stopFailingStatements,
 } from '../support/app';
-import {chooseFile, openExport, openImport} from '../support/csv';
+import {chooseFile, holdFileRead, openExport, openImport} from '../support/csv';
 import {expect, test} from '../support/scene';
+
+const PRODUCT_LIST_SQL = /LEFT JOIN product_stock/;
 
 const CATALOG = `Item Name,Variation Name,Category,Price,Default Unit Cost,Current Quantity Barn,Archived
 Wildflower honey,Small,Honey,8.00,3.00,24,N
@@ -24,7 +27,12 @@ test('import', async ({page, captureState}) => {
   await openImport(page);
   await captureState('import-intro');
 
+  const releaseFileRead = await holdFileRead(page);
   await chooseFile(page, CATALOG, 'catalog-2027-06-12.csv');
+  await expect(getText(page, 'Reading your file…')).toBeVisible();
+  await captureState('import-reading');
+
+  await releaseFileRead();
   await expect(getButton(page, 'Add 5 products')).toBeVisible();
   await captureState('import-preview');
   await getChoice(page, 'Skipped').click();
@@ -84,6 +92,22 @@ test('import problems', async ({page, captureState}) => {
   await captureState('import-failed');
 });
 
+test('import while the products load', async ({page, captureState}) => {
+  await openApp(page);
+  await failStatements(page, PRODUCT_LIST_SQL);
+  await page.reload();
+  await openImport(page);
+  await chooseFile(page, CATALOG);
+  await expect(getText(page, 'Couldn’t load this')).toBeVisible();
+  await captureState('import-load-error');
+
+  await stopFailingStatements(page);
+  await holdStatement(page, PRODUCT_LIST_SQL);
+  await getButton(page, 'Try again').click();
+  await expect(getText(page, '100%')).toBeVisible();
+  await captureState('import-checking');
+});
+
 test('export', async ({demoPage: page, captureState}) => {
   await openExport(page);
   await captureState('export');
@@ -108,4 +132,15 @@ test('export problems', async ({page, captureState}) => {
   await getButton(page, 'Share 6 files').click();
   await expect(page.getByText('Couldn’t export.')).toBeVisible();
   await captureState('export-failed');
+});
+
+test('export with no file chosen', async ({page, captureState}) => {
+  await openApp(page);
+  await openExport(page);
+  await expect(getButton(page, 'Share 6 files')).toBeVisible();
+  for (const fileSwitch of await page.getByRole('switch').all()) {
+    await fileSwitch.click();
+  }
+  await expect(getButton(page, 'Choose a file to share')).toBeDisabled();
+  await captureState('export-no-files');
 });

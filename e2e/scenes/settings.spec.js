@@ -9,20 +9,29 @@ import {
   seedFrancAccount,
   seedSale,
   submitSignIn,
+  waitForDialogButton,
   waitForSyncStatus,
 } from '../support/account';
-import {getButton, openTab, seedProduct} from '../support/app';
+import {
+  disableSnackbarTimeout,
+  getButton,
+  getText,
+  openApp,
+  openTab,
+  seedProduct,
+} from '../support/app';
 import {API_URL} from '../support/ports';
+import {fillFields, openSetting} from '../support/products';
 import {test} from '../support/scene';
 
 /** Leaves pushes unanswered until the returned function is called. */
 async function holdPushes(page) {
   let releasePushes;
-  const release = new Promise(resolve => {
+  const releasePromise = new Promise(resolve => {
     releasePushes = resolve;
   });
   await page.route(`${API_URL}/sync/push`, async route => {
-    await release;
+    await releasePromise;
     await route.continue();
   });
   return releasePushes;
@@ -84,8 +93,12 @@ test('sync problems', async ({page, secondPage, context, captureState}) => {
   await waitForSyncStatus(page, 'Not synced — sign in again');
   await captureState('settings-expired');
 
+  await getButton(page, 'Delete account and cloud data').click();
+  await captureState('settings-delete-expired');
+  await answerDialog(page, 'Cancel');
+
   await getButton(page, 'Sign out').click();
-  await getButton(page, 'Erase and sign out').click({trial: true});
+  await waitForDialogButton(page, 'Erase and sign out');
   await captureState('settings-sign-out-expired');
 });
 
@@ -99,12 +112,14 @@ test('sign-out and account deletion', async ({page, context, captureState}) => {
   await captureState('settings-sign-out');
   await answerDialog(page, 'Sign out');
   await getDialog(page, '2 changes aren’t backed up').waitFor();
+  await waitForDialogButton(page, 'Sign out anyway');
   await captureState('settings-sign-out-unsynced');
   await answerDialog(page, 'Keep my changes');
 
   await getButton(page, 'Delete account and cloud data').click();
   await captureState('settings-delete');
   await answerDialog(page, 'Continue');
+  await waitForDialogButton(page, 'Delete everything');
   await captureState('settings-delete-choice');
   await answerDialog(page, 'Delete account only');
   await getDialog(page, 'Couldn’t delete your account').waitFor();
@@ -117,4 +132,38 @@ test('sign-out and account deletion', async ({page, context, captureState}) => {
   await answerDialog(page, 'Sign out');
   await getDialog(page, 'Signing out…').waitFor();
   await captureState('settings-signing-out');
+});
+
+test('a deleted account', async ({page, captureState}) => {
+  await disableSnackbarTimeout(page);
+  await openSignedIn(page, createEmail());
+  await openSetting(page, 'Delete account');
+  await answerDialog(page, 'Continue');
+  await answerDialog(page, 'Delete account only');
+  await getText(page, /^Account deleted/).waitFor();
+  await captureState('settings-account-deleted');
+});
+
+test('currency problems', async ({page, captureState}) => {
+  await disableSnackbarTimeout(page);
+  await openSignedIn(page, createEmail());
+  await openSetting(page, 'Currency');
+  await page.getByRole('searchbox').fill('doubloon');
+  await captureState('settings-currency-no-match');
+
+  await expireSession(page);
+  await page.getByRole('searchbox').fill('swiss');
+  await page.getByRole('radio', {name: 'CHF'}).click();
+  await answerDialog(page, 'Change currency');
+  await getText(page, 'Sign in again to change the currency.').waitFor();
+  await captureState('settings-currency-expired');
+});
+
+test('an invalid card fee', async ({page, captureState}) => {
+  await openApp(page);
+  await openSetting(page, 'Card fee');
+  await fillFields(page, {Percentage: '101', 'Fixed amount': 'abc'});
+  await getButton(page, 'Save card fee').click();
+  await getText(page, /^Enter 0 to 100/).waitFor();
+  await captureState('settings-card-fee-invalid');
 });

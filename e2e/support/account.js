@@ -131,6 +131,11 @@ export function answerDialog(page, label) {
   return getButton(page.getByRole('alertdialog'), label).click();
 }
 
+/** The buttons of a follow-up dialog are disabled at first, to ignore a double tap. */
+export function waitForDialogButton(page, label) {
+  return expect(getButton(page.getByRole('alertdialog'), label)).toBeEnabled();
+}
+
 export function seedSale(page, productId) {
   return runQuery(page, 'createSale', {
     method: 'cash',

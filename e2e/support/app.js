@@ -113,12 +113,12 @@ export function stopFailingStatements(page) {
 export async function holdStatement(page, pattern) {
   await page.evaluate(sqlPattern => {
     const {postMessage} = Worker.prototype;
-    const release = new Promise(resolve => {
+    const releasePromise = new Promise(resolve => {
       globalThis.releaseStatement = resolve;
     });
     Worker.prototype.postMessage = async function (request) {
       if (sqlPattern.test(request.sql)) {
-        await release;
+        await releasePromise;
       }
       postMessage.call(this, request);
     };

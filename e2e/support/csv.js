@@ -27,6 +27,19 @@ export async function chooseFile(page, contents, name = 'products.csv') {
   });
 }
 
+/** Holds back the text of each picked file, until the returned function is called. */
+export async function holdFileRead(page) {
+  const releaseHandle = await page.evaluateHandle(() => {
+    const {promise, resolve} = Promise.withResolvers();
+    const {text} = Blob.prototype;
+    Blob.prototype.text = function () {
+      return promise.then(() => text.call(this));
+    };
+    return resolve;
+  });
+  return () => releaseHandle.evaluate(release => release());
+}
+
 /** Opens a row such as "Price" on the Columns tab, and picks the option that starts with `option`. */
 export async function chooseOption(page, title, option) {
   await page.getByRole('button', {name: new RegExp(`^${title} `)}).click();
