@@ -61,6 +61,18 @@ export function placeAxisLabels({slotCount, plotWidth, labelWidth, overhang}) {
     .filter((_, position) => position % stride === 0);
 }
 
+/**
+ * The largest scale, at most 1, at which labels centred under equally wide slots do not touch.
+ *
+ * @param {number[]} labelWidths
+ */
+export function calculateLabelScale(labelWidths, slotWidth) {
+  const requiredDistances = labelWidths
+    .slice(1)
+    .map((width, index) => (labelWidths[index] + width) / 2);
+  return slotWidth / Math.max(slotWidth, ...requiredDistances);
+}
+
 /** The slot under a horizontal position, or the nearest one if the position is outside the plot. */
 export function getSlotIndex({slotCount, plotWidth, x}) {
   const index = Math.floor((x / plotWidth) * slotCount);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {
+  calculateLabelScale,
   calculateValueAxis,
   formatCompactAmount,
   getSlotIndex,
@@ -95,6 +96,20 @@ describe('placeAxisLabels', () => {
       }),
       PROPERTY_OPTIONS,
     );
+  });
+});
+
+describe('calculateLabelScale', () => {
+  test('keeps the size of a wide label between narrow ones', () => {
+    expect(calculateLabelScale([30, 60, 30], 50)).toBe(1);
+  });
+
+  test('shrinks the labels until the widest neighbours fit', () => {
+    expect(calculateLabelScale([30, 70, 50], 45)).toBe(0.75);
+  });
+
+  test('keeps the size of a single label', () => {
+    expect(calculateLabelScale([60], 50)).toBe(1);
   });
 });
 

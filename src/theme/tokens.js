@@ -25,6 +25,7 @@ export const LIGHT_COLORS = {
   onBarSuccess: '#6FD79B',
   onBarWarning: '#FFB3AA',
   revenue: '#D97400',
+  chartColumn: '#FFB048',
   backdrop: 'rgba(20, 21, 30, 0.55)',
   tileTints: ['#FFE9C2', '#E1F0DC', '#FBE0DC', '#E4E5FA', '#D9EEF3', '#F3E1F1'],
 };
@@ -51,6 +52,7 @@ export const DARK_COLORS = {
   bar: '#33364B',
   barButton: '#505367',
   revenue: '#FFB048',
+  chartColumn: '#A5733A',
   backdrop: 'rgba(0, 0, 0, 0.65)',
   tileTints: ['#4A3A1C', '#27402B', '#4A2B29', '#30325A', '#1F3F48', '#432B44'],
 };

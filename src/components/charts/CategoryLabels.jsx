@@ -1,49 +1,42 @@
 import {View} from 'react-native';
-import {placeAxisLabels} from '../../domain/chartAxis';
-import ChartLabel, {LABEL_HEIGHT, useLabelWidth} from './ChartLabel';
+import {calculateLabelScale} from '../../domain/chartAxis';
+import ChartLabel, {
+  LABEL_FONT_SIZE,
+  LABEL_HEIGHT,
+  MIN_LABEL_SCALE,
+  useLabelWidth,
+} from './ChartLabel';
 
-// Within the padding of the card that holds the chart.
-const OVERHANG = 14;
+const ROTATION_RADIANS = Math.PI / 6;
 
-/**
- * The labels under a plot. When they do not fit side by side, some are left out, or with
- * `showsEveryLabel` they take turns on several lines.
- */
-export default function CategoryLabels({labels, plotWidth, showsEveryLabel}) {
+/** A label under every slot of a plot. Labels that would touch shrink a little, or else rotate. */
+export default function CategoryLabels({labels, plotWidth}) {
   const estimateWidth = useLabelWidth();
   const labelWidth = estimateWidth(labels);
   const slotWidth = plotWidth / labels.length;
-  const hasCollision = labels.some(
-    (label, index) =>
-      index > 0 &&
-      (estimateWidth([labels[index - 1]]) + estimateWidth([label])) / 2 >
-        slotWidth,
+  const scale = calculateLabelScale(
+    labels.map(label => estimateWidth([label])),
+    slotWidth,
   );
-  const lineCount =
-    showsEveryLabel && hasCollision ? Math.ceil(labelWidth / slotWidth) : 1;
-  const placements = showsEveryLabel
-    ? labels.map((_, index) => ({
-        index,
-        left: (index + 0.5) * slotWidth - labelWidth / 2,
-      }))
-    : placeAxisLabels({
-        slotCount: labels.length,
-        plotWidth,
-        labelWidth,
-        overhang: OVERHANG,
-      });
+  const isRotated = scale < MIN_LABEL_SCALE;
+  const extraHeight = isRotated ? labelWidth * Math.sin(ROTATION_RADIANS) : 0;
+  const labelStyle = isRotated
+    ? {top: extraHeight / 2, transform: [{rotate: `${-ROTATION_RADIANS}rad`}]}
+    : {fontSize: LABEL_FONT_SIZE * scale};
 
   return (
-    <View style={{height: lineCount * LABEL_HEIGHT}}>
-      {placements.map(({index, left}) => (
+    <View style={{height: LABEL_HEIGHT + extraHeight}}>
+      {labels.map((label, index) => (
         <ChartLabel
-          key={index}
-          style={{
-            left,
-            top: (index % lineCount) * LABEL_HEIGHT,
-            width: labelWidth,
-          }}>
-          {labels[index]}
+          key={label}
+          style={[
+            labelStyle,
+            {
+              left: (index + 0.5) * slotWidth - labelWidth / 2,
+              width: labelWidth,
+            },
+          ]}>
+          {label}
         </ChartLabel>
       ))}
     </View>

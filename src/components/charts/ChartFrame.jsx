@@ -4,6 +4,7 @@ import {useTheme} from 'react-native-paper';
 import CategoryLabels from './CategoryLabels';
 import ChartLabel, {LABEL_HEIGHT, useLabelWidth} from './ChartLabel';
 import ChartTooltip from './ChartTooltip';
+import IntervalLabels from './IntervalLabels';
 import {useSlotSelection} from './useSlotSelection';
 
 /** Room above the highest tick for its label and for a point on it. */
@@ -56,6 +57,7 @@ export default function ChartFrame({
   const isSelected = selectedIndex >= 0;
   const selectionCenter = (selectedIndex + 0.5) * slotWidth;
   const selectionWidth = Math.min(slotWidth, MAX_SELECTION_WIDTH);
+  const SlotLabels = showsEveryLabel ? CategoryLabels : IntervalLabels;
 
   return (
     // A screen in the background can report a width of 0; the plot then keeps its size.
@@ -91,10 +93,9 @@ export default function ChartFrame({
               )}
               {renderPlot({plotWidth, slotWidth})}
             </View>
-            <CategoryLabels
+            <SlotLabels
               labels={items.map(item => item.label)}
               plotWidth={plotWidth}
-              showsEveryLabel={showsEveryLabel}
             />
             <View style={StyleSheet.absoluteFill} {...responderProps} />
           </View>

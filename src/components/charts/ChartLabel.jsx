@@ -2,12 +2,14 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {sumBy} from '../../domain/money';
 import Text from '../common/Text';
 
-const FONT_SIZE = 12;
 const LABEL_GAP = 3;
 // Larger labels would leave no room for the plot. The tooltip follows the system's text size.
 const MAX_LABEL_SCALE = 1.2;
 
+export const LABEL_FONT_SIZE = 12;
 export const LABEL_HEIGHT = 20;
+/** How far labels may shrink to fit side by side. */
+export const MIN_LABEL_SCALE = 0.82;
 
 // Approximate glyph widths of Plus Jakarta Sans SemiBold. The first match applies.
 const GLYPH_WIDTHS_EM = [
@@ -30,7 +32,7 @@ function estimateWidthEm(label) {
 export function useLabelWidth() {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
   return labels =>
-    Math.max(0, ...labels.map(estimateWidthEm)) * FONT_SIZE * fontScale +
+    Math.max(0, ...labels.map(estimateWidthEm)) * LABEL_FONT_SIZE * fontScale +
     LABEL_GAP;
 }
 
@@ -50,5 +52,5 @@ export default function ChartLabel({style, ...props}) {
 }
 
 const styles = StyleSheet.create({
-  label: {position: 'absolute', fontSize: FONT_SIZE, lineHeight: 16},
+  label: {position: 'absolute', fontSize: LABEL_FONT_SIZE, lineHeight: 16},
 });

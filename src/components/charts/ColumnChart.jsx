@@ -1,7 +1,11 @@
 import {BarChart} from 'react-native-gifted-charts';
 import {useTheme} from 'react-native-paper';
 import ChartFrame, {BARE_PLOT_PROPS, PLOT_TOP} from './ChartFrame';
-import ChartLabel, {useLabelWidth} from './ChartLabel';
+import ChartLabel, {
+  LABEL_FONT_SIZE,
+  MIN_LABEL_SCALE,
+  useLabelWidth,
+} from './ChartLabel';
 
 const MAX_COLUMN_WIDTH = 40;
 const COLUMN_WIDTH_RATIO = 0.64;
@@ -48,10 +52,11 @@ export default function ColumnChart({
   function renderPlot({plotWidth, slotWidth}) {
     const width = Math.min(slotWidth * COLUMN_WIDTH_RATIO, MAX_COLUMN_WIDTH);
     const radius = Math.min(width / 4, 6);
+    const valueLabelScale = Math.min(slotWidth / valueLabelWidth, 1);
     const bars = columns.map(column => ({
       value: getColumnHeight(column),
       frontColor:
-        column.value === highestValue ? colors.accent : colors.primary,
+        column.value === highestValue ? colors.accent : colors.chartColumn,
     }));
     // `initialSpacing` pads two nested views, so its effect depends on the layout engine.
     const leadingGap = {
@@ -78,7 +83,7 @@ export default function ColumnChart({
           rulesColor={colors.divider}
           xAxisColor={colors.divider}
         />
-        {valueLabelWidth <= slotWidth &&
+        {valueLabelScale >= MIN_LABEL_SCALE &&
           valueLabels.map((valueLabel, index) => (
             <ChartLabel
               key={columns[index].key}
@@ -91,6 +96,7 @@ export default function ColumnChart({
                   getColumnHeight(columns[index]) -
                   VALUE_LABEL_HEIGHT,
                 width: slotWidth,
+                fontSize: LABEL_FONT_SIZE * valueLabelScale,
               }}>
               {valueLabel}
             </ChartLabel>

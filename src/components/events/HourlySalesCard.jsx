@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../context/FormatterContext';
+import {formatCompactAmount} from '../../domain/chartAxis';
 import {rankBy} from '../../domain/ranking';
 import ColumnChart from '../charts/ColumnChart';
 import Card from '../common/Card';
@@ -8,13 +9,15 @@ import Text from '../common/Text';
 /** Revenue by hour. `hourlySales` comes from `getEventTiming`, and is not empty. */
 export default function HourlySalesCard({hourlySales}) {
   const {t} = useTranslation('events');
-  const {formatAmount, formatHour, formatShortHour} = useFormatter();
+  const formatter = useFormatter();
+  const {formatAmount, formatHour, formatShortHour} = formatter;
   const columns = hourlySales.map(({hour, saleCount, revenueMinor}) => ({
     key: hour,
     label: formatShortHour(hour),
     title: formatHour(hour),
     value: revenueMinor,
     valueText: `${t('common:saleCount', {count: saleCount})} · ${formatAmount(revenueMinor)}`,
+    valueLabel: formatCompactAmount(revenueMinor, formatter),
   }));
   const [busiest] = rankBy(columns, column => column.value);
 
