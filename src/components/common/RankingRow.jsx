@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
   },
-  rank: {minWidth: 16},
+  rank: {minWidth: 20},
   content: {flex: 1, gap: 6},
   heading: {flexDirection: 'row', alignItems: 'baseline', gap: 6},
   title: {flexShrink: 1},
