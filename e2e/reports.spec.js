@@ -1,6 +1,7 @@
 import {
   getButton,
   getChoice,
+  getField,
   getFigure,
   getText,
   openApp,
@@ -193,6 +194,27 @@ test('opens the sales with no event from their row', async ({page}) => {
     /Neighbour.*\$8\.00/,
   ]);
   await expect(getFigure(page, 'Profit $8.00')).toBeVisible();
+});
+
+test('adds an expense with no event within the range', async ({page}) => {
+  await seedSaleOnDate(page, {date: '2025-06-12', unitPriceMinor: 800});
+  await openJuneReport(page);
+  await getChoice(page, 'By event').click();
+  await page.getByRole('button', {name: /^No event/}).click();
+
+  await getButton(page, 'Add expense').click();
+  await getField(page, 'Amount').fill('3');
+  await getButton(page, 'Save expense').click();
+
+  await expect(getFigure(page, 'Profit $5.00')).toBeVisible();
+});
+
+test('shows the expenses of a day without sales in its row', async ({page}) => {
+  await seedExpenseOnDate(page, {date: '2025-06-12', amountMinor: 450});
+
+  await openJuneReport(page);
+
+  await expect(getText(page, 'No sales · $4.50 expenses')).toBeVisible();
 });
 
 test('scrolls the report when a finger drags over a chart', async ({page}) => {

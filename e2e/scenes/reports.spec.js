@@ -76,7 +76,12 @@ test('a day that loses its records', async ({page, captureState}) => {
   const date = await getPageDate(page);
   const expenseId = await seedExpenseOnDate(page, {date, amountMinor: 450});
   await openTab(page, 'Reports');
-  await page.getByRole('button', {name: /0 sales, revenue/}).click();
+  await getChoice(page, 'By event').click();
+  await expect(getText(page, /^No events in this range/)).toBeVisible();
+  await captureState('reports-no-events');
+
+  await getChoice(page, 'By day').click();
+  await page.getByRole('button', {name: /No sales, revenue/}).click();
   await getChoice(page, 'Expenses 1').waitFor();
 
   await runQuery(page, 'deleteExpense', expenseId);
@@ -117,6 +122,10 @@ test('reports with nothing to show', async ({page, captureState}) => {
   await openTab(page, 'Reports');
   await expect(getText(page, 'No sales in this range')).toBeVisible();
   await captureState('reports-empty');
+
+  await getChoice(page, '12 months').click();
+  await expect(getButton(page, 'Show 12 months')).toBeHidden();
+  await captureState('reports-empty-year');
 
   await chooseCustomRange(page, '2026-06-12', '2026-06-01');
   await page.getByText('The last day can’t be').waitFor();

@@ -20,6 +20,7 @@ export function BestEventsSection({report}) {
     <>
       <SeeAllHeader
         title={t('events.title')}
+        caption={t('events.caption')}
         route={ROUTES.ranking}
         params={{kind: 'events', range: report.range}}
       />

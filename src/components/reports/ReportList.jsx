@@ -41,7 +41,11 @@ function ReportRow({row: {day, event, range, totals}}) {
   return (
     <TotalsRow
       title={day ? formatDate(day) : t('noEvent')}
-      detail={t('saleCount', {count: totals.saleCount})}
+      detail={
+        totals.saleCount > 0
+          ? t('saleCount', {count: totals.saleCount})
+          : t('reports:rows.noSales')
+      }
       totals={totals}
       onPress={() =>
         day

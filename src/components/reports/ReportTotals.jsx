@@ -64,21 +64,12 @@ export default function ReportTotals({report}) {
 
   return (
     <View style={styles.totals}>
-      <View>
-        <ReportFigure
-          {...profit}
-          variant="display"
-          color={totals.profitMinor < 0 ? 'loss' : 'text'}
-          legendColor="profit"
-        />
-        {hasChange && (
-          <Text variant="caption" color="textSecondary">
-            {isTwelveMonthRange(range)
-              ? t('change.versusYear')
-              : t('change.versusDays', {count: countRangeDays(range)})}
-          </Text>
-        )}
-      </View>
+      <ReportFigure
+        {...profit}
+        variant="display"
+        color={totals.profitMinor < 0 ? 'loss' : 'text'}
+        legendColor="profit"
+      />
       <Columns>
         <ReportFigure {...revenue} legendColor="revenue" />
         <ReportFigure {...cost} />
@@ -87,6 +78,13 @@ export default function ReportTotals({report}) {
         <ReportFigure {...expenses} />
         <ReportFigure {...getMarginFigure()} />
       </Columns>
+      {hasChange && (
+        <Text variant="caption" color="textSecondary">
+          {isTwelveMonthRange(range)
+            ? t('change.versusYear')
+            : t('change.versusDays', {count: countRangeDays(range)})}
+        </Text>
+      )}
     </View>
   );
 }

@@ -5,7 +5,10 @@ import Amount from '../common/Amount';
 import ListRow from '../common/ListRow';
 import Text from '../common/Text';
 
-/** A day's or an event's revenue, profit and margin. `detail` comes before the revenue. */
+/**
+ * A day's or an event's revenue, profit and margin. `detail` comes before the revenue. Without
+ * sales, the expenses replace the revenue.
+ */
 export default function TotalsRow({title, detail, totals, onPress}) {
   const {t} = useTranslation('reports');
   const {formatAmount, formatMargin} = useFormatter();
@@ -13,6 +16,7 @@ export default function TotalsRow({title, detail, totals, onPress}) {
     title,
     detail,
     revenue: formatAmount(totals.revenueMinor),
+    expenses: formatAmount(totals.expensesMinor),
     profit: formatAmount(totals.profitMinor),
     margin: formatMargin(totals.marginTenths),
   };
@@ -21,7 +25,10 @@ export default function TotalsRow({title, detail, totals, onPress}) {
     <ListRow
       aria-label={t('rows.label', figures)}
       title={title}
-      subtitle={t('rows.subtitle', figures)}
+      subtitle={t(
+        totals.saleCount > 0 ? 'rows.subtitle' : 'rows.expensesSubtitle',
+        figures,
+      )}
       right={
         <View style={styles.profit}>
           <Amount amountMinor={totals.profitMinor} isProfit />
