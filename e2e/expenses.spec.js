@@ -70,6 +70,16 @@ test('filters the list down to card fees', async ({page}) => {
   await expect(getText(page, 'June 2024')).toBeHidden();
 });
 
+test('leads from an empty list of card fees to the setting', async ({page}) => {
+  await seedActiveEvent(page, {boothFeeMinor: 3000});
+  await openExpenses(page);
+  await getChoice(page, 'Card fees').click();
+
+  await getButton(page, 'Set card fee').click();
+
+  await expect(getField(page, 'Percentage')).toBeVisible();
+});
+
 test('adds an expense in the category that the list shows', async ({page}) => {
   await seedActiveEvent(page, {boothFeeMinor: 3000});
   await openExpenses(page);

@@ -89,6 +89,11 @@ export default function ExpenseEditScreen({navigation, route}) {
               icon="receipt-text-remove-outline"
               title={t('deleted.title')}
               message={t('deleted.message')}
+              action={{
+                label: t('deleted.action'),
+                variant: 'tonal',
+                onPress: () => navigation.goBack(),
+              }}
             />
           ) : (
             <ExpenseForm

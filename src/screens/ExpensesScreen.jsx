@@ -34,6 +34,19 @@ export default function ExpensesScreen({navigation}) {
     if (months.length > 0) {
       return <ExpenseMonthList months={months} onEndReached={query.loadMore} />;
     }
+    if (category === CARD_FEES_CATEGORY) {
+      return (
+        <EmptyState
+          icon="credit-card-outline"
+          title={t('list.noCardFeesTitle')}
+          message={t('list.noCardFeesMessage')}
+          secondaryAction={{
+            label: t('list.setCardFee'),
+            onPress: () => navigation.navigate(ROUTES.cardFee),
+          }}
+        />
+      );
+    }
     return isFirstUse ? (
       <EmptyState
         icon="receipt-text-outline"
