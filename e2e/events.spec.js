@@ -110,3 +110,12 @@ test('lists the expenses that are deleted with an event', async ({page}) => {
 
   await expect(getText(page, 'Add your first market')).toBeVisible();
 });
+
+test('leads from an active event without sales to Today', async ({page}) => {
+  await seedActiveEvent(page);
+  await openEvent(page, /Active/);
+
+  await getButton(page, 'Go to Today').click();
+
+  await expect(getText(page, 'Add your first product')).toBeVisible();
+});

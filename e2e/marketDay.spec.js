@@ -82,7 +82,9 @@ test('says why a first event has no sales needed', async ({page}) => {
 
   await openEvent(page, /Riverside.*Booth fee/);
 
-  await expect(getText(page, /^Sales needed shows once/)).toBeVisible();
+  await expect(
+    getText(page, /^After your first profitable sales/),
+  ).toBeVisible();
 });
 
 test('lists what to bring and how many are short', async ({page}) => {

@@ -1,4 +1,5 @@
 import {
+  closeSheet,
   failStatements,
   getButton,
   getChoice,
@@ -6,9 +7,10 @@ import {
   getText,
   openApp,
   openTab,
+  pickDateTime,
   runQuery,
 } from '../support/app';
-import {openEvent, openEventOption} from '../support/events';
+import {openEvent, openEventOption, seedActiveEvent} from '../support/events';
 import {expect, test} from '../support/scene';
 
 test('events list and the active event', async ({
@@ -32,6 +34,9 @@ test('events list and the active event', async ({
   await captureState('event-end');
 
   await page.getByRole('button', {name: /^Cash paid out/}).click();
+  await getField(page, 'Cash paid out').fill('5');
+  await captureState('event-end-paid-out');
+
   await getField(page, 'Cash paid out').fill('abc');
   await getButton(page, 'End event').click();
   await expect(page.getByRole('alert')).toBeVisible();
@@ -42,6 +47,11 @@ test('ended event', async ({demoPage: page, captureState}) => {
   await openEvent(page, /Old Town/);
   await expect(getText(page, 'Best products')).toBeVisible();
   await captureState('event-ended');
+
+  await getButton(page, 'See all: Best products').click();
+  await expect(getText(page, /^This event/)).toBeVisible();
+  await captureState('event-ranking');
+  await getButton(page, 'Back').click();
 
   await page.getByRole('button', {name: /counted/}).scrollIntoViewIfNeeded();
   await captureState('event-ended-cash-count');
@@ -87,6 +97,14 @@ test('planned event', async ({demoPage: page, captureState}) => {
   await expect(getText(page, 'What to bring')).toBeVisible();
   await captureState('event-planned');
 
+  await page
+    .getByRole('button', {name: /short$/})
+    .first()
+    .click();
+  await getField(page, 'Quantity to add').waitFor();
+  await captureState('event-planned-restock');
+  await closeSheet(page);
+
   await openEventOption(page, 'Delete event');
   await captureState('event-delete');
   await getButton(page, 'Delete').click();
@@ -126,6 +144,43 @@ test('first event', async ({page, captureState}) => {
   await runQuery(page, 'deleteEvent', id);
   await expect(getText(page, 'This event was deleted')).toBeVisible();
   await captureState('event-deleted');
+});
+
+test('event of several days without sales', async ({page, captureState}) => {
+  await openApp(page);
+  await seedActiveEvent(page, {endDate: '2024-06-10'});
+  await openEvent(page, /Active/);
+
+  await getButton(page, 'End event').click();
+  await expect(getText(page, 'Nothing is running low.')).toBeVisible();
+  await captureState('event-end-empty');
+
+  await getButton(page, 'End event').click();
+  await getButton(page, 'Repeat event').waitFor();
+  await captureState('event-ended-no-sales');
+
+  await openEventOption(page, 'Edit event');
+  await page.getByRole('button', {name: /^Date/}).click();
+  await pickDateTime(page, '2024-06-12');
+  await getButton(page, 'Save event').click();
+  await expect(getText(page, /^The last day can’t be/)).toBeVisible();
+  await captureState('event-invalid-last-day');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Discard').waitFor();
+  await captureState('event-discard');
+});
+
+test('event detail failure', async ({page, captureState}) => {
+  await openApp(page);
+  await seedActiveEvent(page);
+  await openTab(page, 'Events');
+  await getButton(page, 'End event').waitFor();
+
+  await failStatements(page, /FROM expenses/);
+  await page.getByRole('button', {name: /Active/}).click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureState('event-error');
 });
 
 test('event failures', async ({page, captureState}) => {

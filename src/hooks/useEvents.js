@@ -116,7 +116,8 @@ export function useConfirmStart() {
           name: activeEvent.name,
           date: formatShortDate(activeEvent.date),
         }),
-      Number.isInteger(event.countedCashMinor) && t('clearsCount'),
+      Number.isInteger(event.countedCashMinor) &&
+        t('clearsCount', {name: event.name}),
     ].filter(Boolean);
     return (
       consequences.length === 0 ||

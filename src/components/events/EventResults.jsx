@@ -1,9 +1,11 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormatter} from '../../context/FormatterContext';
 import {useEventTiming} from '../../hooks/useEvents';
 import {useSales} from '../../hooks/useSales';
+import {ROUTES} from '../../navigation/routes';
 import CardList from '../common/CardList';
 import EmptyState from '../common/EmptyState';
 import QueryState from '../common/QueryState';
@@ -19,12 +21,20 @@ import HourlySalesCard from './HourlySalesCard';
 
 function NoSalesState({status}) {
   const {t} = useTranslation('events', {keyPrefix: 'detail'});
+  const navigation = useNavigation();
+  const isActive = status === 'active';
   return (
     <EmptyState
       isInline
       icon="cash-register"
       title={t('noSalesTitle')}
-      message={t(status === 'active' ? 'noSalesActive' : 'noSalesEnded')}
+      message={t(isActive ? 'noSalesActive' : 'noSalesEnded')}
+      secondaryAction={
+        isActive && {
+          label: t('goToToday'),
+          onPress: () => navigation.popTo(ROUTES.tabs, {screen: ROUTES.today}),
+        }
+      }
     />
   );
 }
