@@ -1,10 +1,19 @@
-import {getButton, getField, openApp, seedProduct} from './support/app';
+import {
+  getButton,
+  getField,
+  getText,
+  openApp,
+  runQuery,
+  seedProduct,
+} from './support/app';
 import {getProductButton} from './support/products';
 import {
   addToCart,
+  getCart,
   getSaveSaleButton,
   openPayment,
   openQuantitySheet,
+  sellForCash,
 } from './support/selling';
 import {expect, test} from './support/test';
 
@@ -80,6 +89,63 @@ test.describe('with reduced motion', () => {
     );
 
     expect(scales).toEqual(['scale(1)']);
+  });
+
+  /** Records an inline style of the first match of `selector`. The result holds its distinct values. */
+  function recordStyleValues(page, selector, property) {
+    return page.evaluateHandle(
+      options => {
+        const styleValues = [];
+        new MutationObserver(() => {
+          const value = document.querySelector(options.selector)?.style[
+            options.property
+          ];
+          if (value && value !== styleValues.at(-1)) {
+            styleValues.push(value);
+          }
+        }).observe(document.body, {
+          attributes: true,
+          childList: true,
+          subtree: true,
+        });
+        return styleValues;
+      },
+      {selector, property},
+    );
+  }
+
+  test('does not slide the cart bar in', async ({page}) => {
+    const transforms = await recordStyleValues(
+      page,
+      '[aria-label="Cart"]',
+      'transform',
+    );
+
+    await addToCart(page, 'Honey jar');
+    await getCart(page).waitFor();
+
+    await expect
+      .poll(() => transforms.jsonValue())
+      .toEqual(['translateY(0px)']);
+  });
+
+  test('moves the break-even bar in one step', async ({page}) => {
+    const eventId = await runQuery(page, 'createEvent', {
+      name: 'Spring Fair',
+      date: '2026-04-18',
+      boothFeeMinor: 1000,
+    });
+    await runQuery(page, 'startEvent', eventId);
+    await getText(page, '$10.00 to break even').waitFor();
+    const widths = await recordStyleValues(
+      page,
+      '[aria-hidden] > [style*="width"][style*="%"]',
+      'width',
+    );
+
+    await sellForCash(page, 'Honey jar');
+
+    await expect.poll(() => widths.jsonValue()).toEqual(['0%', '50%']);
   });
 
   test('opens a sheet', async ({page}) => {

@@ -5,6 +5,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import Animated, {
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -32,9 +33,11 @@ import {describeShortages} from './describeShortages';
 
 const QUICK_METHODS = ['cash', 'card'];
 const MIN_WIDTH_FOR_ICONS = 360;
+const ENTRANCE_OFFSET = 16;
 
 function useEntranceStyle() {
-  const offset = useSharedValue(16);
+  // With reduced motion withTiming ends at once, but only after the initial value has been drawn.
+  const offset = useSharedValue(useReducedMotion() ? 0 : ENTRANCE_OFFSET);
   useEffect(() => {
     offset.set(withTiming(0, {duration: ANIMATION_DURATION_MS}));
   }, [offset]);
