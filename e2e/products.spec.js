@@ -184,6 +184,64 @@ test('saves a new price while stock is negative', async ({page}) => {
   );
 });
 
+test('does not track a new product whose stock is left blank', async ({
+  page,
+}) => {
+  await openNewProduct(page);
+
+  await fillFields(page, {Name: 'Honey jar', Price: '8'});
+  await saveProduct(page);
+
+  await expect(getProductButton(page, 'Honey jar')).toHaveAccessibleName(
+    'Honey jar $8.00 · cost $0.00',
+  );
+});
+
+test('flags a new product whose stock is 0', async ({page}) => {
+  await openNewProduct(page);
+
+  await fillFields(page, {Name: 'Honey jar', Price: '8', 'In stock': '0'});
+  await saveProduct(page);
+
+  await expect(getProductButton(page, 'Honey jar')).toContainText(
+    'Out of stock',
+  );
+});
+
+test('turns tracking off again when the typed count is cleared', async ({
+  page,
+}) => {
+  await openNewProduct(page);
+  await getField(page, 'In stock').fill('4');
+
+  await getField(page, 'In stock').clear();
+
+  await expect(
+    page.getByRole('switch', {name: /^Track stock/}),
+  ).not.toBeChecked();
+});
+
+test.describe('an untracked product with sales', () => {
+  test.beforeEach(async ({page}) => {
+    const productId = await seedProduct(page, {trackStock: false, stock: null});
+    await seedSale(page, productId, 12);
+    await openProduct(page, 'Honey jar');
+  });
+
+  test('shows no negative stock in its form', async ({page}) => {
+    await expect(getField(page, 'In stock')).toHaveValue('');
+  });
+
+  test('is tracked from the count typed in its form', async ({page}) => {
+    await getField(page, 'In stock').fill('20');
+    await saveProduct(page);
+
+    await expect(getProductButton(page, 'Honey jar')).toContainText(
+      '20 in stock',
+    );
+  });
+});
+
 test('archives a product with sales and restores it', async ({page}) => {
   await seedSale(page, await seedProduct(page), 1);
   await openProduct(page, 'Honey jar');

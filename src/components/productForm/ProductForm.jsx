@@ -1,3 +1,4 @@
+import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../context/FormatterContext';
 import {getChangedFields} from '../../domain/changedFields';
@@ -20,6 +21,18 @@ import {
 } from './productFormValues';
 import StockFields from './StockFields';
 import UnitProfitNotice from './UnitProfitNotice';
+
+function TrackStockField() {
+  const {t} = useTranslation('products', {keyPrefix: 'form'});
+  const {values} = useFormikContext();
+  return (
+    <SwitchField
+      name="trackStock"
+      title={t('trackStock')}
+      subtitle={t(values.trackStock ? 'trackStockHint' : 'trackStockOffHint')}
+    />
+  );
+}
 
 /**
  * The fields of a product. A stored `product` has an `id` and its current `stock`; a new one has
@@ -54,11 +67,7 @@ export default function ProductForm({product, notice, onSubmit, ...props}) {
         <CategoryField />
         <StockFields product={product} />
         <RowCard>
-          <SwitchField
-            name="trackStock"
-            title={t('trackStock')}
-            subtitle={t('trackStockHint')}
-          />
+          <TrackStockField />
           <SwitchField
             name="active"
             title={t('active')}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useField} from 'formik';
+import {useField, useFormikContext} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -10,16 +10,28 @@ import SectionHeader from '../common/SectionHeader';
 import IntegerField from '../forms/IntegerField';
 import RestockSheet from '../stock/RestockSheet';
 
-/** The stock section of the product form. Its field follows the stored stock until it is edited. */
+/**
+ * The stock section of the product form. Its field follows the stored stock until it is edited.
+ * For an untracked `product`, typing a count turns `trackStock` on, and clearing it turns it off.
+ */
 export default function StockFields({product}) {
   const {t} = useTranslation('products');
   const navigation = useNavigation();
   const {parseInteger} = useFormatter();
+  const {values, setValues} = useFormikContext();
   const [{value: typedText}, {error}, {setValue}] = useField('stock');
   const [isRestocking, setIsRestocking] = useState(false);
   const isStored = Boolean(product.id);
-  const storedText = isStored ? String(product.stock) : '';
+  const storedText = isStored && values.trackStock ? String(product.stock) : '';
   const typedCount = error ? undefined : parseInteger(typedText).value;
+
+  function handleChangeCount(text) {
+    setValues({
+      ...values,
+      stock: text === storedText ? null : text,
+      trackStock: product.trackStock ? values.trackStock : text !== '',
+    });
+  }
 
   // Saving a count typed before the restock would otherwise undo the restock.
   function handleRestocked(quantity) {
@@ -47,15 +59,17 @@ export default function StockFields({product}) {
           <IntegerField
             name="stock"
             label={t('form.stock')}
-            placeholder={storedText || '0'}
+            placeholder={
+              values.trackStock ? storedText || '0' : t('form.notTracked')
+            }
             value={typedText ?? storedText}
-            onChangeText={text => setValue(text === storedText ? null : text)}
+            onChangeText={handleChangeCount}
           />
         </View>
         <View style={styles.field}>
           <IntegerField name="lowStockAt" label={t('form.lowStockAt')} isLast />
         </View>
-        {isStored && (
+        {isStored && product.trackStock && (
           <Button
             variant="tonal"
             label={t('restock.action')}

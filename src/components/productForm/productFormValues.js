@@ -14,7 +14,8 @@ export const BLANK_PRODUCT = {
   unitCostMinor: null,
   lowStockAt: DEFAULT_LOW_STOCK_AT,
   category: null,
-  trackStock: true,
+  // Typing a count turns it on, so that an uncounted product is not flagged as out of stock.
+  trackStock: false,
   active: true,
   iconName: null,
   photoId: null,
