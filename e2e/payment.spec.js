@@ -61,7 +61,7 @@ test('keeps the cash field, the card part and Save in view above a keyboard on a
   await page.setViewportSize({width: 320, height: 300});
 
   await expect(getField(page, 'Cash part')).toBeInViewport({ratio: 1});
-  await expect(getFigure(page, 'Card part $15.00').last()).toBeInViewport({
+  await expect(getFigure(page, 'Card part $15.00')).toBeInViewport({
     ratio: 1,
   });
   await expect(getSaveSaleButton(page)).toBeInViewport({ratio: 1});
@@ -86,7 +86,7 @@ test('keeps the change in view above a keyboard', async ({page}) => {
 
   await page.setViewportSize({width: 320, height: 300});
 
-  await expect(getFigure(page, 'Change to give $5.00').last()).toBeInViewport({
+  await expect(getFigure(page, 'Change to give $5.00')).toBeInViewport({
     ratio: 1,
   });
 });

@@ -11,6 +11,7 @@ import ChipRow from '../common/ChipRow';
 import Text from '../common/Text';
 import AmountField from '../forms/AmountField';
 import ChangeRow from './ChangeRow';
+import {useIsResultInFooter} from './useIsResultInFooter';
 
 /** Works out the change from the Form's `cashReceived`. It is not saved, and never blocks the sale. */
 export default function ChangeCalculator() {
@@ -19,6 +20,7 @@ export default function ChangeCalculator() {
     useFormatter();
   const {values, setFieldValue} = useFormikContext();
   const [isTyping, setIsTyping] = useState(false);
+  const isResultInFooter = useIsResultInFooter();
 
   const totalMinor = Math.max(calculateCartTotals(values).totalMinor, 0);
   const {value: receivedMinor, error} = parseAmount(values.cashReceived);
@@ -65,7 +67,7 @@ export default function ChangeCalculator() {
           isLast
         />
       )}
-      <ChangeRow variant="headline" />
+      {!isResultInFooter && <ChangeRow variant="headline" />}
     </Card>
   );
 }

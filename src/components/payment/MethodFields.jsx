@@ -6,11 +6,13 @@ import SegmentedControl from '../common/SegmentedControl';
 import AmountField from '../forms/AmountField';
 import {METHOD_ICONS} from '../sales/saleLabels';
 import CardPartRow from './CardPartRow';
+import {useIsResultInFooter} from './useIsResultInFooter';
 
 /** The `method` and `cashPart` of a Form whose values are a Cart. */
 export default function MethodFields() {
   const {t} = useTranslation('selling');
   const {values, setFieldValue} = useFormikContext();
+  const isResultInFooter = useIsResultInFooter();
 
   return (
     <>
@@ -33,7 +35,7 @@ export default function MethodFields() {
             validatesWhileTyping
             isLast
           />
-          <CardPartRow variant="headline" />
+          {!isResultInFooter && <CardPartRow variant="headline" />}
         </Card>
       )}
     </>

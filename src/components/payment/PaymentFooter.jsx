@@ -2,21 +2,18 @@ import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../context/FormatterContext';
 import {calculateCartTotals} from '../../domain/cart';
-import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
-import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import ScreenFooter from '../common/ScreenFooter';
 import SubmitButton from '../forms/SubmitButton';
 import CardPartRow from './CardPartRow';
 import ChangeRow from './ChangeRow';
+import {useIsResultInFooter} from './useIsResultInFooter';
 
-/** The save button. Where the body may be scrolled out of view, it repeats the card part or the change. */
+/** The save button. Where there is little room, the card part or the change is above it. */
 export default function PaymentFooter() {
   const {t} = useTranslation('selling');
   const {formatAmount} = useFormatter();
   const {values, errors} = useFormikContext();
-  const isKeyboardVisible = useIsKeyboardVisible();
-  const isShortWindow = useIsShortWindow();
-  const repeatsResult = isKeyboardVisible || isShortWindow;
+  const isResultInFooter = useIsResultInFooter();
   const {totalMinor} = calculateCartTotals(values);
   // With no cash part yet the button stays enabled, so that pressing it shows what is missing.
   const hasVisibleError =
@@ -24,10 +21,10 @@ export default function PaymentFooter() {
 
   return (
     <ScreenFooter>
-      {repeatsResult && values.method === 'mixed' && (
+      {isResultInFooter && values.method === 'mixed' && (
         <CardPartRow variant="title" />
       )}
-      {repeatsResult &&
+      {isResultInFooter &&
         values.method === 'cash' &&
         Boolean(values.cashReceived) && <ChangeRow variant="title" />}
       <SubmitButton
