@@ -72,6 +72,7 @@ export const TEXT_STYLES = {
   subheadline: {fontFamily: FONTS.bold, fontSize: 22, lineHeight: 28},
   title: {fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24},
   label: {fontFamily: FONTS.bold, fontSize: 16, lineHeight: 22},
+  input: {fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22},
   bodyStrong: {fontFamily: FONTS.bold, fontSize: 15, lineHeight: 20},
   bodyMedium: {fontFamily: FONTS.semiBold, fontSize: 15, lineHeight: 20},
   body: {fontFamily: FONTS.medium, fontSize: 15, lineHeight: 20},

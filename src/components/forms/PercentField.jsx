@@ -9,7 +9,7 @@ export default function PercentField(props) {
       inputMode="decimal"
       selectTextOnFocus
       right={
-        <Text aria-hidden variant="bodyMedium">
+        <Text aria-hidden variant="input">
           {t('percentSign')}
         </Text>
       }

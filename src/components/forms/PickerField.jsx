@@ -32,7 +32,7 @@ export default function PickerField({
         style={styles.target}
         onPress={handlePress}>
         <Text
-          variant="bodyMedium"
+          variant="input"
           color={disabled ? 'textSecondary' : 'text'}
           numberOfLines={2}
           style={styles.text}>
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
   },
-  text: {flex: 1, fontSize: 16},
+  text: {flex: 1, paddingVertical: 12},
   clear: {marginRight: -12},
 });

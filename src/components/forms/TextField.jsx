@@ -76,7 +76,7 @@ export default function TextField({
       hint={hint}
       isFocused={isFocused}>
       {Boolean(prefix) && (
-        <Text aria-hidden variant={isLarge ? 'headline' : 'bodyMedium'}>
+        <Text aria-hidden variant={isLarge ? 'headline' : 'input'}>
           {prefix}
         </Text>
       )}
