@@ -15,12 +15,17 @@ import QuantityBadge from './QuantityBadge';
 
 export const TILE_MARGIN = 4;
 
-const PICTURE_HEIGHT = 60;
 const CHARACTER_WIDTH = 7.5;
 const PRICE_ROW_PADDING = 22;
 
 /** `textWidth` is the tile's width divided by the font scale. */
-function ProductTile({product, textWidth, onAdd, onEditQuantity}) {
+function ProductTile({
+  product,
+  pictureHeight,
+  textWidth,
+  onAdd,
+  onEditQuantity,
+}) {
   const {t} = useTranslation('selling', {keyPrefix: 'today'});
   const {colors} = useTheme();
   const quantity = useCartState(cart =>
@@ -29,10 +34,11 @@ function ProductTile({product, textWidth, onAdd, onEditQuantity}) {
   const price = useFormatter().formatAmount(product.priceMinor);
   const stockLabel = useStockLabel(product);
   const shortStockLabel = useStockLabel(product, {isShort: true}) ?? '';
+  // The space in a price such as "11,00 €" is too narrow to count.
+  const characterCount =
+    price.replace(/\s/g, '').length + shortStockLabel.length;
   const isBadgeBesidePrice =
-    (price.length + shortStockLabel.length) * CHARACTER_WIDTH +
-      PRICE_ROW_PADDING <=
-    textWidth;
+    characterCount * CHARACTER_WIDTH + PRICE_ROW_PADDING <= textWidth;
   const label = [
     product.name,
     price,
@@ -50,7 +56,7 @@ function ProductTile({product, textWidth, onAdd, onEditQuantity}) {
       style={[styles.tile, {backgroundColor: colors.surface}]}>
       <ProductPicture
         product={product}
-        size={PICTURE_HEIGHT}
+        size={pictureHeight}
         style={styles.picture}
       />
       <View style={styles.text}>

@@ -6,7 +6,7 @@ import {useServices} from '../../context/ServicesContext';
 import {useSnackbar} from '../../context/SnackbarContext';
 import {createProductLine, getLineQuantity} from '../../domain/cart';
 import {useShowError} from '../../hooks/useErrorMessage';
-import {SCREEN_MARGIN} from '../../theme/tokens';
+import {MAX_CONTENT_WIDTH, SCREEN_MARGIN} from '../../theme/tokens';
 import QuantitySheet from '../cart/QuantitySheet';
 import ProductTile, {TILE_MARGIN} from './ProductTile';
 
@@ -14,6 +14,8 @@ export const GRID_PADDING = SCREEN_MARGIN - TILE_MARGIN;
 
 // Clears the cart bar with its warning. It is constant so that opening the cart renders no tile.
 const CART_BAR_CLEARANCE = 164;
+const PHONE_PICTURE_HEIGHT = 60;
+const TABLET_PICTURE_HEIGHT = 104;
 const KEEP_POSITION = {disabled: true};
 
 /** `header` and `emptyState` scroll with the tiles. `header` spans the full width. */
@@ -25,6 +27,8 @@ export default function TileGrid({products, columnCount, header, emptyState}) {
   const cart = useCart();
   const [editedLine, setEditedLine] = useState(null);
   const tileWidth = (width - 2 * GRID_PADDING) / columnCount - 2 * TILE_MARGIN;
+  const pictureHeight =
+    width > MAX_CONTENT_WIDTH ? TABLET_PICTURE_HEIGHT : PHONE_PICTURE_HEIGHT;
 
   const handleAdd = useCallback(
     product => {
@@ -65,6 +69,7 @@ export default function TileGrid({products, columnCount, header, emptyState}) {
         renderItem={({item}) => (
           <ProductTile
             product={item}
+            pictureHeight={pictureHeight}
             textWidth={tileWidth / fontScale}
             onAdd={handleAdd}
             onEditQuantity={handleEditQuantity}
