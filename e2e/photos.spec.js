@@ -5,7 +5,14 @@ import {
   getDialog,
   openSignedIn,
 } from './support/account';
-import {getButton, getField, getText, openApp, openTab} from './support/app';
+import {
+  getButton,
+  getChoice,
+  getField,
+  getText,
+  openApp,
+  openTab,
+} from './support/app';
 import {
   addProductWithPhoto,
   cancelCamera,
@@ -100,6 +107,18 @@ test.describe('without an account', () => {
     await saveProduct(page);
 
     await expect(getProductButton(page, 'Honey jar')).toContainText('HJ');
+  });
+
+  test('replaces a product photo with a chosen icon', async ({page}) => {
+    await addProductWithPhoto(page, await createJpeg(page, 400, 300));
+    await openProduct(page, 'Honey jar');
+    await expectPhotos(getButton(page, 'View photo'), ['400x300']);
+
+    await getButton(page, 'Icon').click();
+    await getChoice(page, 'Honey, beehive').click();
+    await saveProduct(page);
+
+    await expectPhotos(getProductButton(page, 'Honey jar'), []);
   });
 
   test('saves a receipt photo and shows it full screen', async ({page}) => {

@@ -145,6 +145,24 @@ test('saves names with symbols and finds them by search', async ({page}) => {
   }
 });
 
+test('offers all products when a filter hides the match', async ({page}) => {
+  await seedProduct(page);
+  await seedProduct(page, {name: 'Oat soap', stock: 0});
+  await openTab(page, 'Products');
+  await page.getByRole('radio', {name: 'Needs restock'}).click();
+  await page.getByRole('searchbox').fill('honey');
+
+  await getButton(page, 'Search all products').click();
+
+  await expect(getProductButton(page, 'Honey jar')).toBeVisible();
+});
+
+test('focuses the name of a new product', async ({page}) => {
+  await openNewProduct(page);
+
+  await expect(getField(page, 'Name')).toBeFocused();
+});
+
 test('keeps the stock change of a sale that arrives while the form is open', async ({
   page,
 }) => {

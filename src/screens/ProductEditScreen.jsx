@@ -134,6 +134,11 @@ export default function ProductEditScreen({route, navigation}) {
               icon="tag-off-outline"
               title={t('form.missingTitle')}
               message={t('form.missingMessage')}
+              action={{
+                label: t('form.missingAction'),
+                variant: 'tonal',
+                onPress: () => navigation.goBack(),
+              }}
             />
           )}
         </QueryState>

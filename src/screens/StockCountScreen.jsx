@@ -48,6 +48,11 @@ export default function StockCountScreen({navigation}) {
               icon="clipboard-check-outline"
               title={t('emptyTitle')}
               message={t('emptyMessage')}
+              action={{
+                label: t('emptyAction'),
+                variant: 'tonal',
+                onPress: () => navigation.goBack(),
+              }}
             />
           )}
         </QueryState>

@@ -71,7 +71,7 @@ function IconGrid({value, onSelect}) {
 }
 
 /** Picks a product's icon name, or null for its initials, and closes. */
-export default function IconSheet({value, onSelect, onClose}) {
+export default function IconSheet({value, subtitle, onSelect, onClose}) {
   const {t} = useTranslation('products');
 
   function handleSelect(iconName) {
@@ -80,7 +80,11 @@ export default function IconSheet({value, onSelect, onClose}) {
   }
 
   return (
-    <Sheet title={t('iconPicker.title')} isTall onClose={onClose}>
+    <Sheet
+      title={t('iconPicker.title')}
+      subtitle={subtitle}
+      isTall
+      onClose={onClose}>
       <IconGrid value={value} onSelect={handleSelect} />
     </Sheet>
   );

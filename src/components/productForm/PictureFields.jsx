@@ -12,9 +12,14 @@ const PLACEHOLDER_ICON = 'tag-outline';
 /** The product form's picture, and the buttons that set its `iconName` and `photoId`. */
 export default function PictureFields({productId}) {
   const {t} = useTranslation('products', {keyPrefix: 'iconPicker'});
-  const {values, setFieldValue} = useFormikContext();
+  const {values, setValues} = useFormikContext();
   const [isChoosingIcon, setIsChoosingIcon] = useState(false);
   const {name, iconName, photoId} = values;
+
+  // A photo is drawn instead of an icon, so keeping it would hide the choice.
+  function handleSelectIcon(nextIconName) {
+    setValues({...values, iconName: nextIconName, photoId: null});
+  }
 
   return (
     <View style={styles.row}>
@@ -39,7 +44,8 @@ export default function PictureFields({productId}) {
       {isChoosingIcon && (
         <IconSheet
           value={iconName}
-          onSelect={nextIconName => setFieldValue('iconName', nextIconName)}
+          subtitle={photoId && t('replacesPhoto')}
+          onSelect={handleSelectIcon}
           onClose={() => setIsChoosingIcon(false)}
         />
       )}

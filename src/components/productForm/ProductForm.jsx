@@ -58,7 +58,12 @@ export default function ProductForm({product, notice, onSubmit, ...props}) {
       <ScreenBody>
         {notice}
         <PictureFields productId={product.id} />
-        <TextField name="name" label={t('name')} autoCapitalize="sentences" />
+        <TextField
+          name="name"
+          label={t('name')}
+          autoCapitalize="sentences"
+          autoFocus={product.name === ''}
+        />
         <Columns>
           <AmountField name="price" label={t('price')} />
           <AmountField name="unitCost" label={t('unitCost')} />

@@ -22,6 +22,7 @@ export default function StockFields({product}) {
   const [{value: typedText}, {error}, {setValue}] = useField('stock');
   const [isRestocking, setIsRestocking] = useState(false);
   const isStored = Boolean(product.id);
+  const canRestock = isStored && product.trackStock && values.trackStock;
   const storedText = isStored && values.trackStock ? String(product.stock) : '';
   const typedCount = error ? undefined : parseInteger(typedText).value;
 
@@ -69,7 +70,7 @@ export default function StockFields({product}) {
         <View style={styles.field}>
           <IntegerField name="lowStockAt" label={t('form.lowStockAt')} isLast />
         </View>
-        {isStored && product.trackStock && (
+        {canRestock && (
           <Button
             variant="tonal"
             label={t('restock.action')}

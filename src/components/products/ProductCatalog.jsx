@@ -31,6 +31,20 @@ export default function ProductCatalog({products, ...props}) {
     [groups, filter, deferredSearchText],
   );
 
+  function renderNoMatch() {
+    const isHiddenByFilter =
+      searchProducts(groups.all, deferredSearchText).length > 0;
+    const filterProps = isHiddenByFilter && {
+      message: t('hiddenByFilter', {filter: t(`filters.${filter}`)}),
+      action: {
+        label: t('showAllMatches'),
+        variant: 'tonal',
+        onPress: () => setFilter('all'),
+      },
+    };
+    return <NoMatchState searchText={deferredSearchText} {...filterProps} />;
+  }
+
   function renderResults() {
     if (groups[filter].length === 0) {
       return (
@@ -43,7 +57,7 @@ export default function ProductCatalog({products, ...props}) {
       );
     }
     if (matches.length === 0) {
-      return <NoMatchState searchText={deferredSearchText} />;
+      return renderNoMatch();
     }
     // The key returns the list to its top when other rows replace the current ones.
     return (
