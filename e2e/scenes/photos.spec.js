@@ -4,7 +4,14 @@ import {
   failRequests,
   openSignedIn,
 } from '../support/account';
-import {getButton, getText, openApp, openTab, runQuery} from '../support/app';
+import {
+  closeSheet,
+  getButton,
+  getText,
+  openApp,
+  openTab,
+  runQuery,
+} from '../support/app';
 import {
   addProductWithPhoto,
   cancelCamera,
@@ -36,6 +43,9 @@ test('A product photo', async ({demoPage: page, captureState}) => {
   await clickPhotoOption(page, 'View photo');
   await captureState('photos-viewer');
   await getButton(page, 'Close').click();
+  await getButton(page, 'Icon').click();
+  await captureState('photos-icon-sheet');
+  await closeSheet(page);
   await saveProduct(page);
   await openTab(page, 'Today');
   await captureState('photos-today');
@@ -76,6 +86,8 @@ test('A receipt photo', async ({page, captureState}) => {
   await getButton(page, /Paper bags/).click();
   await getText(page, 'Not on this phone yet').waitFor();
   await captureState('photos-receipt-missing');
+  await getButton(page, 'Replace or remove receipt photo').click();
+  await captureState('photos-options-missing');
 });
 
 test('Photo sync failures', async ({page, captureState}) => {

@@ -12,9 +12,11 @@ import {
   getChoice,
   getField,
   getText,
+  holdStatement,
   openApp,
   openTab,
   runQuery,
+  seedProduct,
 } from '../support/app';
 import {
   fillFields,
@@ -47,6 +49,8 @@ test('product list', async ({demoPage: page, captureState}) => {
 
   await page.getByRole('searchbox').fill('zzz');
   await captureState('products-no-match');
+  await page.getByRole('searchbox').fill('cookies');
+  await captureState('products-match-filtered');
 });
 
 test('product edit', async ({demoPage: page, captureState}) => {
@@ -62,6 +66,10 @@ test('product edit', async ({demoPage: page, captureState}) => {
   await captureState('products-categories');
   await closeSheet(page);
 
+  await getField(page, 'Category (optional)').fill('Ho');
+  await captureState('products-category-suggestions');
+  await getButton(page, 'Honey').click();
+
   await getButton(page, 'History').click();
   await getText(page, 'Sold').first().waitFor();
   await captureState('products-history');
@@ -72,6 +80,8 @@ test('product edit', async ({demoPage: page, captureState}) => {
   await getButton(page, 'Archive').click();
   await getChoice(page, 'Archived').click();
   await captureState('products-archived');
+  await getProductButton(page, 'Honey jar').click();
+  await captureState('products-edit-archived');
 });
 
 test('first product', async ({page, captureState}) => {
@@ -153,6 +163,34 @@ test('products without stock or sales', async ({page, captureState}) => {
   await answerDialog(page, 'Cancel');
   await getButton(page, 'History').click();
   await captureState('products-history-empty');
+});
+
+test('inactive, untracked and deleted products', async ({
+  page,
+  captureState,
+}) => {
+  await openApp(page);
+  const productId = await seedProduct(page, {active: false});
+  await seedProduct(page, {name: 'Iced tea', trackStock: false});
+  await openTab(page, 'Products');
+  await captureState('products-inactive');
+  await page.getByRole('radio', {name: 'Needs restock'}).click();
+  await captureState('products-needs-restock-empty');
+  await getChoice(page, 'Archived').click();
+  await captureState('products-archived-empty');
+  await getChoice(page, 'All 2').click();
+
+  await getProductButton(page, 'Iced tea').click();
+  await captureState('products-edit-untracked');
+  await getButton(page, 'Back').click();
+
+  const releaseStatement = await holdStatement(page, /^COMMIT/);
+  const removal = runQuery(page, 'removeProduct', productId);
+  await getProductButton(page, 'Honey jar').click();
+  await releaseStatement();
+  await removal;
+  await getText(page, 'This product was deleted').waitFor();
+  await captureState('products-deleted-elsewhere');
 });
 
 test('currency change without a sync', async ({page, captureState}) => {

@@ -105,6 +105,39 @@ test('Payment', async ({demoPage: page, captureState}) => {
   await captureState('payment-save-failed');
 });
 
+test('A discounted sale past the stock', async ({
+  demoPage: page,
+  captureState,
+}) => {
+  await addToCart(page, 'Hot honey', 4);
+  await addToCart(page, 'Oat soap');
+  await openPayment(page);
+  await getButton(page, 'Add discount').click();
+  await getField(page, 'Amount off').fill('2');
+  await getButton(page, 'Apply').click();
+  await getChoice(page, 'Card').click();
+  await captureState('payment-card-past-stock');
+  await page.getByRole('button', {name: /^Discount/}).click();
+  await getField(page, 'Amount off').fill('99999999');
+  await getButton(page, 'Apply').click();
+  await captureState('payment-discount-too-large');
+  await closeSheet(page);
+  await getButton(page, 'Close').click();
+  await captureState('today-cart-discounted');
+  await getButton(page, 'Clear cart').click();
+  await captureState('today-cart-cleared');
+  await getButton(page, 'Undo').click();
+  await openPayment(page);
+  await getChoice(page, 'Mixed').click();
+  await getField(page, 'Cash part').fill('5');
+  await getSaveSaleButton(page).click();
+  await page
+    .getByRole('button', {name: /^Sale of .*Mixed/})
+    .first()
+    .click();
+  await captureState('sale-detail-mixed');
+});
+
 test('Sales', async ({demoPage: page, captureState}) => {
   await getButton(page, 'Recent sales').click();
   await captureState('sales');
