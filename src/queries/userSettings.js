@@ -94,17 +94,18 @@ export function changeCurrency(connection, currency) {
 }
 
 /**
- * Takes the account's currency, keeping the displayed numbers. A rescaled record's `updatedAt`
- * advances by only 1 ms: it replaces the account's copy if that is still in the previous currency,
- * and loses to any edit. The settings keep theirs, since the account's are about to replace them.
+ * Takes the account's currency, keeping the displayed numbers. This is not an edit, so the settings
+ * and the dirty records keep their `updatedAt`. A synced record's advances by only 1 ms: it replaces
+ * the account's copy if that is still in the previous currency, and loses to any edit.
  */
 export function adoptCurrency(connection, currency) {
   return replaceCurrency(connection, currency, (record, changes, table) => ({
     ...record,
     ...changes,
-    ...(table !== USER_SETTINGS && {
-      updatedAt: getNextTimestamp(0, record.updatedAt),
-      dirty: true,
-    }),
+    ...(table !== USER_SETTINGS &&
+      !record.dirty && {
+        updatedAt: getNextTimestamp(0, record.updatedAt),
+        dirty: true,
+      }),
   }));
 }

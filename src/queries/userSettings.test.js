@@ -145,14 +145,14 @@ describe('changeCurrency', () => {
 });
 
 describe('adoptCurrency', () => {
-  test('rescales a product and advances its updatedAt by 1 ms', async () => {
+  test('rescales a product without changing its updatedAt', async () => {
     const {id} = await addProduct(database, {priceMinor: 800});
 
     await database.write(adoptCurrency, 'JPY');
 
     expect(await database.read(getProduct, id)).toMatchObject({
       priceMinor: 8,
-      updatedAt: '2027-06-12T12:00:00.001Z',
+      updatedAt: '2027-06-12T12:00:00.000Z',
     });
   });
 

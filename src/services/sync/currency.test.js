@@ -176,7 +176,7 @@ describe('a currency change', () => {
 });
 
 describe('signing in with another currency', () => {
-  test("adopts the account's on a phone without a sale, and advances updatedAt by only 1 ms", async () => {
+  test("adopts the account's on a phone without a sale, and keeps updatedAt", async () => {
     const phone = await fixture.addPhone({currency: 'JPY'});
     const soap = await addProduct(phone.database, {priceMinor: 5});
     phone.clock.advanceTime(1000);
@@ -185,7 +185,7 @@ describe('signing in with another currency', () => {
 
     expect(await phone.database.read(getProduct, soap.id)).toMatchObject({
       priceMinor: 500,
-      updatedAt: '2027-06-12T12:00:00.001Z',
+      updatedAt: '2027-06-12T12:00:00.000Z',
     });
   });
 
