@@ -3,16 +3,14 @@
 package contract
 
 import (
+	"bytes"
 	"fmt"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgtype"
 )
 
-const (
-	instantLayout = "2006-01-02T15:04:05.000Z"
-	cursorLayout  = "2006-01-02T15:04:05.000000Z"
-)
+const cursorLayout = "2006-01-02T15:04:05.000000Z"
 
 // Instant is a record timestamp. Phones compare timestamps as text, so it is always written in
 // UTC with exactly three fraction digits.
@@ -23,9 +21,22 @@ func (instant Instant) Time() time.Time {
 	return time.Time(instant)
 }
 
+// AppendText implements encoding.TextAppender. It adds the milliseconds itself, because the time
+// package formats RFC3339 several times faster than any other layout.
+func (instant Instant) AppendText(text []byte) ([]byte, error) {
+	utc := instant.Time().UTC()
+	text = bytes.TrimSuffix(utc.AppendFormat(text, time.RFC3339), []byte("Z"))
+	milliseconds := utc.Nanosecond() / int(time.Millisecond)
+	return append(text, '.', formatDigit(milliseconds/100), formatDigit(milliseconds/10), formatDigit(milliseconds), 'Z'), nil
+}
+
+func formatDigit(number int) byte {
+	return '0' + byte(number%10)
+}
+
 // MarshalText implements encoding.TextMarshaler.
 func (instant Instant) MarshalText() ([]byte, error) {
-	return instant.Time().UTC().AppendFormat(make([]byte, 0, len(instantLayout)), instantLayout), nil
+	return instant.AppendText(nil)
 }
 
 // UnmarshalText implements encoding.TextUnmarshaler.
