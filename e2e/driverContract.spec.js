@@ -9,7 +9,7 @@ for (const {name, statements, expectedRows} of DRIVER_CONTRACT) {
     const rows = await page.evaluate(async pageStatements => {
       const driver = globalThis.createBrowserDriver('contract');
       const results = pageStatements.map(([sql, parameters = []]) =>
-        driver(sql, parameters),
+        driver.execute(sql, parameters),
       );
       return (await Promise.all(results)).at(-1);
     }, statements);

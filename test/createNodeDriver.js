@@ -7,7 +7,8 @@ import BetterSqlite3 from 'better-sqlite3';
  */
 export function createNodeDriver(filename = ':memory:') {
   const sqlite = new BetterSqlite3(filename);
-  async function driver(sql, parameters) {
+
+  async function execute(sql, parameters) {
     const statement = sqlite.prepare(sql);
     if (statement.reader) {
       return statement.all(parameters);
@@ -15,6 +16,14 @@ export function createNodeDriver(filename = ':memory:') {
     statement.run(parameters);
     return [];
   }
-  driver.close = () => sqlite.close();
-  return driver;
+
+  async function executeBatch(statements) {
+    sqlite.transaction(() => {
+      for (const {sql, parameters} of statements) {
+        sqlite.prepare(sql).run(parameters);
+      }
+    })();
+  }
+
+  return {execute, executeBatch, close: () => sqlite.close()};
 }

@@ -46,7 +46,7 @@ export const DRIVER_CONTRACT = [
     name: 'inserts the rows of a JSON parameter through jsonb_each',
     statements: [
       [
-        'INSERT INTO contract SELECT value ->> 0, value ->> 1 FROM jsonb_each(?)',
+        `INSERT INTO contract SELECT value ->> '$[0]', value ->> '$[1]' FROM jsonb_each(?)`,
         [
           JSON.stringify([
             [100_000_000_001, 'Crème 🍯 "raw"\n'],

@@ -8,7 +8,7 @@ test.each(DRIVER_CONTRACT)(
     let rows;
 
     for (const [sql, parameters = []] of statements) {
-      rows = await driver(sql, parameters);
+      rows = await driver.execute(sql, parameters);
     }
 
     expect(rows).toEqual(expectedRows);

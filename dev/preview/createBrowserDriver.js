@@ -1,3 +1,4 @@
+import {runStatements, runTransaction} from '../../src/database/connection';
 import SqliteWorker from './sqlite.worker?worker';
 
 /** A driver over SQLite in a worker, stored in the origin's private file system under `name`. */
@@ -16,10 +17,20 @@ export function createBrowserDriver(name) {
     }
   };
 
-  return (sql, parameters) =>
-    new Promise((resolve, reject) => {
+  function execute(sql, parameters = []) {
+    return new Promise((resolve, reject) => {
       const requestId = nextRequestId++;
       pendingRequests.set(requestId, {resolve, reject});
       worker.postMessage({requestId, sql, parameters});
     });
+  }
+
+  function executeBatch(statements) {
+    const connection = {query: execute};
+    return runTransaction(connection, () =>
+      runStatements(connection, statements),
+    );
+  }
+
+  return {execute, executeBatch};
 }

@@ -1,3 +1,4 @@
+import {WriteSource} from '../../src/database/createDatabase';
 import {createBrowserDriver} from './createBrowserDriver';
 
 const queryModules = import.meta.glob(
@@ -10,6 +11,10 @@ const queries = Object.assign({}, ...Object.values(queryModules));
 export function exposeQueries(database) {
   globalThis.runQuery = (name, ...args) =>
     database.write(queries[name], ...args);
+  globalThis.insertPage = page =>
+    database.writeBatch(WriteSource.SYNC, () =>
+      queries.buildPageStatements(page),
+    );
   globalThis.createBrowserDriver = createBrowserDriver;
   // A write starts a sync, and a read does not.
   globalThis.readQuery = (name, ...args) =>

@@ -1,5 +1,10 @@
 /**
- * @typedef {(sql: string, parameters: Array<string|number|null>) => Promise<object[]>} Driver
+ * @typedef {{sql: string, parameters: Array<string|number>}} Statement A write that returns no rows.
+ *
+ * @typedef {object} Driver
+ * @property {(sql: string, parameters: Array<string|number|null>) => Promise<object[]>} execute
+ * @property {(statements: Statement[]) => Promise<void>} executeBatch Runs one or more statements
+ *   as a transaction of their own.
  *
  * @typedef {object} Connection The first argument of every function in `queries/`.
  * @property {(sql: string, parameters?: unknown[]) => Promise<object[]>} query Runs one statement.
@@ -34,7 +39,9 @@ function renameColumns(rows) {
  */
 export function createConnection(driver, {getTime, createId}) {
   async function query(sql, parameters = []) {
-    return renameColumns(await driver(sql, parameters.map(encodeParameter)));
+    return renameColumns(
+      await driver.execute(sql, parameters.map(encodeParameter)),
+    );
   }
   return {query, getTime, createId};
 }
@@ -50,5 +57,16 @@ export async function runTransaction(connection, work) {
     // After SQLITE_FULL or an I/O error SQLite has already rolled back, and ROLLBACK fails.
     await connection.query('ROLLBACK').catch(() => {});
     throw error;
+  }
+}
+
+/**
+ * Runs the statements in order, inside the caller's transaction.
+ *
+ * @param {Statement[]} statements
+ */
+export async function runStatements(connection, statements) {
+  for (const {sql, parameters} of statements) {
+    await connection.query(sql, parameters);
   }
 }

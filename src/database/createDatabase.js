@@ -14,7 +14,7 @@ export const WriteSource = {
 };
 
 /**
- * One SQLite connection behind a FIFO queue. `read`, `write` and `writeAs` call
+ * One SQLite connection behind a FIFO queue. `read` and the write functions call
  * `query(connection, ...args)` with exclusive use of the connection, so `query` must not call
  * them again.
  *
@@ -45,6 +45,8 @@ export function createDatabase(
       await candidate.query('PRAGMA synchronous = FULL');
       // Android gives SQLite no writable temporary directory for a large sort or statement journal.
       await candidate.query('PRAGMA temp_store = MEMORY');
+      // 16 MB. The phone's default of 2 MB is less than one pulled page changes.
+      await candidate.query('PRAGMA cache_size = -16000');
       await applyMigrations(candidate, MIGRATIONS);
       connection = candidate;
     }
@@ -55,16 +57,41 @@ export function createDatabase(
     return enqueueTask(async () => query(await getConnection(), ...args));
   }
 
+  function notifyListeners(source) {
+    listeners.forEach(listener => listener(source));
+  }
+
   async function writeAs(source, query, ...args) {
     const result = await read(openConnection =>
       runTransaction(openConnection, () => query(openConnection, ...args)),
     );
-    listeners.forEach(listener => listener(source));
+    notifyListeners(source);
     return result;
   }
 
   function write(query, ...args) {
     return writeAs(WriteSource.USER, query, ...args);
+  }
+
+  /**
+   * Commits the statements that `query` returns in one call to the driver, so that JavaScript is
+   * free until they finish. `query` must only read.
+   *
+   * @returns {Promise<boolean>} False if `query` returned no statement.
+   */
+  async function writeBatch(source, query, ...args) {
+    const isCommitted = await read(async openConnection => {
+      const statements = await query(openConnection, ...args);
+      if (statements.length === 0) {
+        return false;
+      }
+      await driver.executeBatch(statements);
+      return true;
+    });
+    if (isCommitted) {
+      notifyListeners(source);
+    }
+    return isCommitted;
   }
 
   /** Calls `listener(source)` after each commit, until the returned function is called. */
@@ -73,7 +100,7 @@ export function createDatabase(
     return () => listeners.delete(listener);
   }
 
-  return {read, write, writeAs, subscribe, getTime};
+  return {read, write, writeAs, writeBatch, subscribe, getTime};
 }
 
 /** @typedef {ReturnType<typeof createDatabase>} Database */

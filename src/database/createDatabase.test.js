@@ -1,7 +1,11 @@
 import {createNodeDriver} from '../../test/createNodeDriver';
 import {createTestDatabase} from '../../test/factories';
-import {getDeviceState, setDeviceState} from '../queries/deviceState';
-import {createDatabase} from './createDatabase';
+import {
+  buildDeviceStateStatement,
+  getDeviceState,
+  setDeviceState,
+} from '../queries/deviceState';
+import {createDatabase, WriteSource} from './createDatabase';
 
 async function writeThenFail(connection) {
   await setDeviceState(connection, 'key', 'uncommitted');
@@ -66,4 +70,41 @@ test('opens on the next attempt after a failure', async () => {
   );
 
   expect(await database.read(getDeviceState, 'key')).toBeNull();
+});
+
+describe('writeBatch', () => {
+  const statement = buildDeviceStateStatement('key', 1);
+
+  test('commits the statements that the query returns', async () => {
+    const database = await createTestDatabase();
+
+    await database.writeBatch(WriteSource.SYNC, () => [statement]);
+
+    expect(await database.read(getDeviceState, 'key')).toBe(1);
+  });
+
+  test('rolls back every statement if one fails', async () => {
+    const database = await createTestDatabase();
+    const failingStatement = buildDeviceStateStatement(null, 2);
+
+    await expect(
+      database.writeBatch(WriteSource.SYNC, () => [
+        statement,
+        failingStatement,
+      ]),
+    ).rejects.toMatchObject({code: 'SQLITE_CONSTRAINT_NOTNULL'});
+
+    expect(await database.read(getDeviceState, 'key')).toBeNull();
+  });
+
+  test('notifies subscribers only if the query returns a statement', async () => {
+    const database = await createTestDatabase();
+    const listener = jest.fn();
+    database.subscribe(listener);
+
+    await database.writeBatch(WriteSource.DEVICE, () => []);
+    await database.writeBatch(WriteSource.SYNC, () => [statement]);
+
+    expect(listener.mock.calls).toEqual([['sync']]);
+  });
 });

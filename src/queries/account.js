@@ -3,9 +3,9 @@ import {countPendingPhotos, markAllPhotosDirty} from './photos';
 import {refreshStock} from './stock';
 import {discardCurrencyChange, matchAccountCurrency} from './syncCurrency';
 import {
+  clearSyncCursor,
   countDirtyRecords,
   markAllRecordsDirty,
-  setSyncCursor,
 } from './syncState';
 import {initializeUserSettings} from './userSettings';
 
@@ -81,7 +81,7 @@ export async function assignOwner(connection, {userId, email, currency}) {
   await discardCurrencyChange(connection);
   await setDeviceState(connection, OWNER_KEY, {userId, email});
   await markWelcomePassed(connection);
-  await setSyncCursor(connection, null);
+  await clearSyncCursor(connection);
   await removeMovesWithoutSale(connection);
   await markAllRecordsDirty(connection);
   await markAllPhotosDirty(connection);

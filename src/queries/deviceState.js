@@ -7,9 +7,15 @@ export async function getDeviceState(connection, key) {
   return row ? JSON.parse(row.value) : null;
 }
 
+/** @returns {import('../database/connection').Statement} */
+export function buildDeviceStateStatement(key, value) {
+  return {
+    sql: 'INSERT OR REPLACE INTO device_state (key, value) VALUES (?, ?)',
+    parameters: [key, JSON.stringify(value)],
+  };
+}
+
 export async function setDeviceState(connection, key, value) {
-  await connection.query(
-    'INSERT OR REPLACE INTO device_state (key, value) VALUES (?, ?)',
-    [key, JSON.stringify(value)],
-  );
+  const {sql, parameters} = buildDeviceStateStatement(key, value);
+  await connection.query(sql, parameters);
 }

@@ -39,10 +39,12 @@ test('adds nothing the second time, also with repeated names', async () => {
 test('adds nothing if a later batch fails', async () => {
   const driver = createNodeDriver();
   const database = await createTestDatabase({
-    driver: (sql, parameters) =>
-      String(parameters).includes('Product 599')
-        ? Promise.reject(new Error('database or disk is full'))
-        : driver(sql, parameters),
+    driver: {
+      execute: (sql, parameters) =>
+        String(parameters).includes('Product 599')
+          ? Promise.reject(new Error('database or disk is full'))
+          : driver.execute(sql, parameters),
+    },
   });
 
   await expect(importText(database, buildCatalogText(600))).rejects.toThrow(

@@ -1,3 +1,4 @@
+import {runStatements} from '../database/connection';
 import {formatTimestamp, getNextTimestamp} from '../domain/dates';
 import {RuleError} from '../domain/RuleError';
 
@@ -48,19 +49,27 @@ export async function requireRecord(connection, table, id) {
 }
 
 /**
- * Inserts the records as given, replacing rows that have the same primary key. They are bound as
- * one JSON parameter, because SQLite compiles a statement with thousands of parameters slowly.
+ * The statements that insert the records as given, replacing rows that have the same primary key.
+ * They are bound as one JSON parameter, because SQLite compiles thousands of parameters slowly.
+ *
+ * @returns {import('../database/connection').Statement[]}
  */
-export async function storeRecords(connection, {name, fields}, records) {
+export function buildInsertStatements({name, fields}, records) {
   if (records.length === 0) {
-    return;
+    return [];
   }
   const rows = records.map(record => fields.map(field => record[field]));
-  await connection.query(
-    `INSERT OR REPLACE INTO ${name} (${fields.map(getColumnName)})
-     SELECT ${fields.map((_, index) => `value ->> ${index}`)} FROM jsonb_each(?)`,
-    [JSON.stringify(rows)],
-  );
+  return [
+    {
+      sql: `INSERT OR REPLACE INTO ${name} (${fields.map(getColumnName)})
+        SELECT ${fields.map((_, index) => `value ->> '$[${index}]'`)} FROM jsonb_each(?)`,
+      parameters: [JSON.stringify(rows)],
+    },
+  ];
+}
+
+export function storeRecords(connection, table, records) {
+  return runStatements(connection, buildInsertStatements(table, records));
 }
 
 export function getTimestamp(connection) {

@@ -1,37 +1,43 @@
+import {runStatements} from '../database/connection';
 import {getNextTimestamp} from '../domain/dates';
 import {MAX_RESTOCK_QUANTITY} from '../domain/limits';
 import {RuleError} from '../domain/RuleError';
 import {encodeList, JSON_LIST, requireRecord, storeRecords} from './records';
 import {PRODUCTS, STOCK_MOVES} from './tables';
 
-/** Recomputes stock as the latest count plus the moves after it. */
+// Stock is the latest count plus the moves after it. The second parameter limits the products to
+// those counted at or after that timestamp; '' includes all of them.
+const RECOMPUTE_STOCK = `
+  INSERT OR REPLACE INTO product_stock (product_id, stock)
+  SELECT product.value, coalesce(latest_count.counted_quantity, 0) + (
+    SELECT coalesce(sum(delta), 0) FROM stock_moves
+    WHERE product_id = product.value
+      AND (created_at, id) > (coalesce(latest_count.created_at, ''), coalesce(latest_count.id, ''))
+  )
+  FROM json_each(?) AS product
+  LEFT JOIN stock_moves AS latest_count ON latest_count.id = (
+    SELECT id FROM stock_moves
+    WHERE product_id = product.value AND counted_quantity IS NOT NULL
+    ORDER BY created_at DESC, id DESC LIMIT 1
+  )
+  WHERE coalesce(latest_count.created_at, '') >= ?`;
+
+// Without a WHERE clause, SQLite would parse ON as the start of a join condition.
+const ADD_TO_STOCK = `
+  INSERT INTO product_stock (product_id, stock) SELECT key, value FROM json_each(?) WHERE TRUE
+  ON CONFLICT DO UPDATE SET stock = stock + excluded.stock`;
+
 export async function refreshStock(connection, productIds) {
-  await connection.query(
-    `INSERT OR REPLACE INTO product_stock (product_id, stock)
-     SELECT product.value, coalesce(latest_count.counted_quantity, 0) + (
-       SELECT coalesce(sum(delta), 0) FROM stock_moves
-       WHERE product_id = product.value
-         AND (created_at, id) > (coalesce(latest_count.created_at, ''), coalesce(latest_count.id, ''))
-     )
-     FROM json_each(?) AS product
-     LEFT JOIN stock_moves AS latest_count ON latest_count.id = (
-       SELECT id FROM stock_moves
-       WHERE product_id = product.value AND counted_quantity IS NOT NULL
-       ORDER BY created_at DESC, id DESC LIMIT 1
-     )`,
-    [encodeList(productIds)],
-  );
+  await connection.query(RECOMPUTE_STOCK, [encodeList(productIds), '']);
 }
 
 /**
- * Updates stock for moves that have just been stored or deleted, without reading older moves. A
- * product with a count among or after those moves is recomputed instead.
+ * The statements that update stock after moves are stored or deleted, without reading older moves.
+ * A product with a count among or after those moves is recomputed instead.
+ *
+ * @returns {import('../database/connection').Statement[]}
  */
-export async function applyMovesToStock(
-  connection,
-  addedMoves,
-  removedMoves = [],
-) {
+export function buildStockStatements(addedMoves, removedMoves = []) {
   const deltas = {};
   for (const {productId, delta} of addedMoves) {
     deltas[productId] = (deltas[productId] ?? 0) + delta;
@@ -39,27 +45,16 @@ export async function applyMovesToStock(
   for (const {productId, delta} of removedMoves) {
     deltas[productId] = (deltas[productId] ?? 0) - delta;
   }
-  // Without a WHERE clause, SQLite would parse ON as the start of a join condition.
-  await connection.query(
-    `INSERT INTO product_stock (product_id, stock) SELECT key, value FROM json_each(?) WHERE TRUE
-     ON CONFLICT DO UPDATE SET stock = stock + excluded.stock`,
-    [JSON.stringify(deltas)],
-  );
-
-  const [earliestTimestamp] = [...addedMoves, ...removedMoves]
+  const [earliestTimestamp = ''] = [...addedMoves, ...removedMoves]
     .map(move => move.createdAt)
     .sort();
-  const counts = await connection.query(
-    `SELECT product_id FROM stock_moves INDEXED BY stock_moves_counts
-     WHERE product_id IN ${JSON_LIST} AND created_at >= ? AND counted_quantity IS NOT NULL`,
-    [encodeList(Object.keys(deltas)), earliestTimestamp],
-  );
-  if (counts.length > 0) {
-    await refreshStock(
-      connection,
-      counts.map(count => count.productId),
-    );
-  }
+  return [
+    {sql: ADD_TO_STOCK, parameters: [JSON.stringify(deltas)]},
+    {
+      sql: RECOMPUTE_STOCK,
+      parameters: [encodeList(Object.keys(deltas)), earliestTimestamp],
+    },
+  ];
 }
 
 /**
@@ -94,7 +89,7 @@ export async function appendStockMoves(connection, moves) {
     };
   });
   await storeRecords(connection, STOCK_MOVES, records);
-  await applyMovesToStock(connection, records);
+  await runStatements(connection, buildStockStatements(records));
 }
 
 export async function restockProduct(connection, {productId, quantity}) {

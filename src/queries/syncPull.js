@@ -1,56 +1,88 @@
 import {getSaleLocalTime} from '../domain/dates';
-import {encodeList, JSON_LIST, selectRecords, storeRecords} from './records';
-import {applyMovesToStock} from './stock';
-import {refreshSalesSummaries} from './summaries';
-import {isCurrencyChangePending, matchAccountCurrency} from './syncCurrency';
-import {ROOT_TYPES, setSyncCursor} from './syncState';
-import {SALE_LINES, SALES, STOCK_MOVES, USER_SETTINGS} from './tables';
+import {
+  buildInsertStatements,
+  encodeList,
+  JSON_LIST,
+  selectRecords,
+} from './records';
+import {buildStockStatements} from './stock';
+import {buildSummaryStatements} from './summaries';
+import {buildCursorStatement, ROOT_TYPES} from './syncState';
+import {SALE_LINES, SALES, STOCK_MOVES} from './tables';
 import {getUserSettings} from './userSettings';
 
-/** False if storing the page would change nothing but the cursor. */
-export async function hasPageChanges(connection, page) {
-  const collections = ROOT_TYPES.map(({collection}) => page[collection]);
-  if ([page.tombstones, ...collections].some(records => records.length > 0)) {
-    return true;
-  }
-  const settings = await getUserSettings(connection);
-  return Object.entries(page.user ?? {}).some(
-    ([field, value]) => settings[field] !== value,
-  );
-}
-
-async function applyUser(connection, user) {
-  await matchAccountCurrency(connection, user.currency);
-  const settings = await getUserSettings(connection);
-  if (user.updatedAt >= settings.updatedAt) {
-    await storeRecords(connection, USER_SETTINGS, [
-      {...settings, ...user, dirty: false},
-    ]);
-  }
-}
-
 /**
- * Stores the records and tombstones of one table that are at least as new as the local rows.
+ * @typedef {import('../api/schema').components['schemas']['PullResponse']} Page
+ * @typedef {import('../database/connection').Statement} Statement
  *
- * @returns {Promise<{records: object[], tombstones: object[], replacedRows: object[]}>} Those that won.
+ * @typedef {object} LocalRows What the phone already holds of a page's records.
+ * @property {Map<import('./tables').Table, object[]>} rootsByTable Only tables with such rows.
+ * @property {object[]} saleMoves
+ *
+ * @typedef {object} Winners A table's pulled records and tombstones that are at least as new as
+ *   its rows.
+ * @property {object[]} records
+ * @property {object[]} tombstones
+ * @property {object[]} replacedRows The rows that they replace.
+ * @property {object[]} deletedRows The next version of each row that a tombstone replaces.
  */
-async function applyRoots(connection, table, pulledRecords, pulledTombstones) {
-  const ids = [...pulledRecords, ...pulledTombstones].map(({id}) => id);
-  if (ids.length === 0) {
-    return {records: [], tombstones: [], replacedRows: []};
+
+const NO_LOCAL_ROWS = {rootsByTable: new Map(), saleMoves: []};
+
+function listIds(...recordLists) {
+  return recordLists.flat().map(({id}) => id);
+}
+
+function selectRoots(page, {recordType, collection}) {
+  return {
+    records: page[collection].filter(({refId}) => !refId),
+    tombstones: page.tombstones.filter(
+      tombstone => tombstone.recordType === recordType,
+    ),
+  };
+}
+
+/** @returns {Promise<LocalRows>} */
+async function readLocalRows(connection, page) {
+  const rootsByTable = new Map();
+  let saleMoves = [];
+  for (const rootType of ROOT_TYPES) {
+    const {records, tombstones} = selectRoots(page, rootType);
+    const ids = listIds(records, tombstones);
+    if (ids.length === 0) {
+      continue;
+    }
+    const parameters = [encodeList(ids)];
+    const rows = await selectRecords(
+      connection,
+      rootType.table,
+      `WHERE id IN ${JSON_LIST}`,
+      parameters,
+    );
+    if (rows.length > 0) {
+      rootsByTable.set(rootType.table, rows);
+    }
+    // Even a sale without a row can have moves, from an earlier tombstone.
+    if (rootType.table === SALES) {
+      saleMoves = await connection.query(
+        `SELECT ref_id, product_id, delta, created_at FROM stock_moves WHERE ref_id IN ${JSON_LIST}`,
+        parameters,
+      );
+    }
   }
-  const rows = await selectRecords(
-    connection,
-    table,
-    `WHERE id IN ${JSON_LIST}`,
-    [encodeList(ids)],
-  );
+  return {rootsByTable, saleMoves};
+}
+
+/** @returns {Winners} */
+function selectWinners(pulled, rows = []) {
   const rowsById = new Map(rows.map(row => [row.id, row]));
   const isWinner = ({id, updatedAt}) =>
     updatedAt >= (rowsById.get(id)?.updatedAt ?? '');
-  const records = pulledRecords.filter(isWinner);
-  const tombstones = pulledTombstones.filter(isWinner);
-
+  const records = pulled.records.filter(isWinner);
+  const tombstones = pulled.tombstones.filter(isWinner);
+  const replacedRows = listIds(records, tombstones)
+    .map(id => rowsById.get(id))
+    .filter(Boolean);
   const deletedRows = tombstones
     .filter(({id}) => rowsById.has(id))
     .map(({id, updatedAt}) => ({
@@ -58,15 +90,7 @@ async function applyRoots(connection, table, pulledRecords, pulledTombstones) {
       updatedAt,
       deletedAt: updatedAt,
     }));
-  await storeRecords(
-    connection,
-    table,
-    markClean([...records, ...deletedRows]),
-  );
-  const replacedRows = [...records, ...tombstones].flatMap(
-    ({id}) => rowsById.get(id) ?? [],
-  );
-  return {records, tombstones, replacedRows};
+  return {records, tombstones, replacedRows, deletedRows};
 }
 
 /** Works in place, because copying each pulled record adds about 5% to a download. */
@@ -77,76 +101,87 @@ function markClean(records) {
   return records;
 }
 
-/**
- * Replaces the lines and moves of the sales that won. A tombstone brings moves but no lines.
- *
- * @returns {Promise<{addedMoves: object[], removedMoves: object[]}>}
- */
-async function replaceSaleChildren(connection, page, {records, tombstones}) {
-  const saleIds = new Set(records.map(({id}) => id));
-  await connection.query(
-    `DELETE FROM sale_lines WHERE sale_id IN ${JSON_LIST}`,
-    [encodeList(saleIds)],
-  );
-  const lines = page.saleLines.filter(({saleId}) => saleIds.has(saleId));
-  await storeRecords(connection, SALE_LINES, lines);
-
-  const refIds = new Set([...saleIds, ...tombstones.map(({id}) => id)]);
-  const removedMoves = await connection.query(
-    `DELETE FROM stock_moves WHERE ref_id IN ${JSON_LIST}
-     RETURNING product_id, delta, created_at`,
-    [encodeList(refIds)],
-  );
-  const addedMoves = page.stockMoves.filter(({refId}) => refIds.has(refId));
-  await storeRecords(connection, STOCK_MOVES, markClean(addedMoves));
-  return {addedMoves, removedMoves};
+function buildDeleteStatements(table, column, values) {
+  const sql = `DELETE FROM ${table.name} WHERE ${column} IN ${JSON_LIST}`;
+  return values.length > 0 ? [{sql, parameters: [encodeList(values)]}] : [];
 }
 
-async function applyRecords(connection, page) {
-  const winnersByTable = new Map();
-  for (const {recordType, collection, table} of ROOT_TYPES) {
-    const roots = page[collection].filter(({refId}) => !refId);
-    const tombstones = page.tombstones.filter(
-      tombstone => tombstone.recordType === recordType,
-    );
-    winnersByTable.set(
-      table,
-      await applyRoots(connection, table, roots, tombstones),
-    );
-  }
+/** Replaces the lines of the sales that won. A tombstone leaves the lines as they are. */
+function buildLineStatements(page, sales) {
+  const saleIds = new Set(listIds(sales.records));
+  const replacedIds = listIds(sales.replacedRows).filter(id => saleIds.has(id));
+  const lines = page.saleLines.filter(({saleId}) => saleIds.has(saleId));
+  return [
+    ...buildDeleteStatements(SALE_LINES, 'sale_id', replacedIds),
+    ...buildInsertStatements(SALE_LINES, lines),
+  ];
+}
+
+/** Replaces the moves of the sales and sale tombstones that won, and updates stock. */
+function buildMoveStatements(page, localMoves, sales, rootMoves) {
+  const saleIds = new Set(listIds(sales.records, sales.tombstones));
+  const removedMoves = localMoves.filter(({refId}) => saleIds.has(refId));
+  const addedMoves = page.stockMoves.filter(({refId}) => saleIds.has(refId));
+  const removedRefIds = removedMoves.map(({refId}) => refId);
+  return [
+    ...buildDeleteStatements(STOCK_MOVES, 'ref_id', removedRefIds),
+    ...buildInsertStatements(STOCK_MOVES, markClean(addedMoves)),
+    ...buildStockStatements(
+      [...addedMoves, ...rootMoves.records],
+      [...removedMoves, ...rootMoves.replacedRows],
+    ),
+  ];
+}
+
+/**
+ * The statements that merge a page into the local rows, and store its cursor.
+ *
+ * @param {Page} page
+ * @param {LocalRows} [localRows]
+ * @returns {Statement[]}
+ */
+export function buildPageStatements(page, localRows = NO_LOCAL_ROWS) {
+  const winnersByTable = new Map(
+    ROOT_TYPES.map(rootType => [
+      rootType.table,
+      selectWinners(
+        selectRoots(page, rootType),
+        localRows.rootsByTable.get(rootType.table),
+      ),
+    ]),
+  );
   const sales = winnersByTable.get(SALES);
   const rootMoves = winnersByTable.get(STOCK_MOVES);
-  const {addedMoves, removedMoves} = await replaceSaleChildren(
-    connection,
-    page,
-    sales,
-  );
-  await applyMovesToStock(
-    connection,
-    [...addedMoves, ...rootMoves.records],
-    [...removedMoves, ...rootMoves.replacedRows],
-  );
-  await refreshSalesSummaries(connection, [
-    ...sales.replacedRows.map(({day}) => day),
-    ...sales.records.map(sale => getSaleLocalTime(sale).date),
-  ]);
+  return [
+    ...[...winnersByTable].flatMap(([table, {records, deletedRows}]) =>
+      buildInsertStatements(table, markClean([...records, ...deletedRows])),
+    ),
+    ...buildLineStatements(page, sales),
+    ...buildMoveStatements(page, localRows.saleMoves, sales, rootMoves),
+    ...buildSummaryStatements([
+      ...sales.replacedRows.map(({day}) => day),
+      ...sales.records.map(sale => getSaleLocalTime(sale).date),
+    ]),
+    buildCursorStatement(page.syncedAt),
+  ];
 }
 
 /**
- * Stores a pulled page together with its cursor.
+ * Checks a page against the database, and returns the statements that store it.
  *
- * @param {import('../api/schema').components['schemas']['PullResponse']} page
- * @returns {Promise<boolean>} False, with nothing stored, if the page's amounts are in a currency
- *   that this phone has just replaced.
+ * @param {Page} page
+ * @param {Statement[]} insertStatements `buildPageStatements(page)`, built ahead of time. They
+ *   apply if all of the page's records are new to the phone.
+ * @returns {Promise<Statement[]>} None if the page's amounts are in a currency that this phone has
+ *   just replaced.
  */
-export async function applyPullPage(connection, page) {
-  if (page.user) {
-    if (await isCurrencyChangePending(connection, page.user)) {
-      return false;
-    }
-    await applyUser(connection, page.user);
+export async function planPageWrite(connection, page, insertStatements) {
+  const {currency} = await getUserSettings(connection);
+  if (page.user && page.user.currency !== currency) {
+    return [];
   }
-  await applyRecords(connection, page);
-  await setSyncCursor(connection, page.syncedAt);
-  return true;
+  const localRows = await readLocalRows(connection, page);
+  const isAllNew =
+    localRows.rootsByTable.size === 0 && localRows.saleMoves.length === 0;
+  return isAllNew ? insertStatements : buildPageStatements(page, localRows);
 }

@@ -1,4 +1,8 @@
-import {getDeviceState, setDeviceState} from './deviceState';
+import {
+  buildDeviceStateStatement,
+  getDeviceState,
+  setDeviceState,
+} from './deviceState';
 import {
   EVENTS,
   EXPENSES,
@@ -29,8 +33,12 @@ export function getSyncCursor(connection) {
   return getDeviceState(connection, CURSOR_KEY);
 }
 
-export function setSyncCursor(connection, cursor) {
-  return setDeviceState(connection, CURSOR_KEY, cursor);
+export function buildCursorStatement(cursor) {
+  return buildDeviceStateStatement(CURSOR_KEY, cursor);
+}
+
+export function clearSyncCursor(connection) {
+  return setDeviceState(connection, CURSOR_KEY, null);
 }
 
 /** The number of root records that the server has not accepted in their current version. */

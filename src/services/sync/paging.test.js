@@ -7,6 +7,8 @@ import {
   buildLine,
 } from '../../../test/factories';
 import {addSales, listSaleIds, setUpPhones} from '../../../test/setUpPhones';
+import {listProducts} from '../../queries/products';
+import {deleteSale} from '../../queries/sales';
 
 const fixture = setUpPhones();
 
@@ -125,10 +127,12 @@ describe('push', () => {
 });
 
 describe('pull', () => {
+  let firstPhone;
+
   beforeEach(async () => {
     fixture.server = createMemoryServer({pageSize: 10});
-    const {phone} = await addPhoneWithSales(43);
-    await phone.signIn();
+    firstPhone = (await addPhoneWithSales(43)).phone;
+    await firstPhone.signIn();
   });
 
   function interceptPulls(phone, handleCursor) {
@@ -168,6 +172,23 @@ describe('pull', () => {
 
     expect(cursors).toEqual(['31', '41']);
     expect(await listSaleIds(phone)).toHaveLength(43);
+  });
+
+  test('replaces a sale that a later page brings again', async () => {
+    const phone = await fixture.addPhone();
+    const [saleId] = await listSaleIds(firstPhone);
+    interceptPulls(phone, async cursor => {
+      if (cursor === '21') {
+        await firstPhone.database.write(deleteSale, saleId);
+        await firstPhone.sync.waitUntilIdle();
+      }
+    });
+
+    await phone.signIn();
+
+    expect(await phone.database.read(listProducts)).toMatchObject([
+      {stock: -32},
+    ]);
   });
 
   test('lets a sale be saved between two pages', async () => {

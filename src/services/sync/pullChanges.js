@@ -1,11 +1,15 @@
 import {WriteSource} from '../../database/createDatabase';
-import {applyPullPage, hasPageChanges} from '../../queries/syncPull';
-import {
-  getSyncCursor,
-  ROOT_TYPES,
-  setSyncCursor,
-} from '../../queries/syncState';
-import {yieldToEventLoop} from './yieldToEventLoop';
+import {buildPageStatements, planPageWrite} from '../../queries/syncPull';
+import {getSyncCursor, ROOT_TYPES} from '../../queries/syncState';
+import {applyPulledUser, hasUserChanges} from '../../queries/syncUser';
+
+/**
+ * @typedef {object} FetchedPage
+ * @property {import('../../queries/syncPull').Page} page
+ * @property {string|null} cursor The cursor that it was requested with.
+ * @property {number} rootCount
+ * @property {import('../../database/connection').Statement[]} insertStatements
+ */
 
 function countRoots(page) {
   return ROOT_TYPES.flatMap(({collection}) => page[collection]).filter(
@@ -13,45 +17,71 @@ function countRoots(page) {
   ).length;
 }
 
+/** @returns {Promise<FetchedPage>} */
+async function fetchPage({api, credentials}, cursor) {
+  const page = await api.pullRecords(credentials, cursor);
+  return {
+    page,
+    cursor,
+    rootCount: countRoots(page),
+    insertStatements: buildPageStatements(page),
+  };
+}
+
 /** @returns {Promise<boolean>} False if the page must be pulled again after the next push. */
-async function storePage(database, page, cursor) {
-  if (await database.read(hasPageChanges, page)) {
-    return database.writeAs(WriteSource.SYNC, applyPullPage, page);
+async function storePage(
+  database,
+  {page, cursor, rootCount, insertStatements},
+) {
+  if (page.user && (await database.read(hasUserChanges, page.user))) {
+    await database.writeAs(WriteSource.SYNC, applyPulledUser, page.user);
   }
-  if (page.syncedAt !== cursor) {
-    await database.writeAs(WriteSource.DEVICE, setSyncCursor, page.syncedAt);
+  const hasRecords = rootCount > 0 || page.tombstones.length > 0;
+  if (!hasRecords && page.syncedAt === cursor) {
+    return true;
   }
-  return true;
+  const source = hasRecords ? WriteSource.SYNC : WriteSource.DEVICE;
+  return database.writeBatch(source, planPageWrite, page, insertStatements);
 }
 
 /** @param {import('./runSync').Run} run */
-export async function pullOnePage({api, database, credentials}) {
-  const cursor = await database.read(getSyncCursor);
-  await storePage(database, await api.pullRecords(credentials, cursor), cursor);
+export async function pullOnePage(run) {
+  const cursor = await run.database.read(getSyncCursor);
+  await storePage(run.database, await fetchPage(run, cursor));
+}
+
+/** Fetches the page after `previousFetch`'s, once that has arrived. Resolves to null if there is none. */
+function fetchNextPage(run, previousFetch) {
+  const nextFetch = previousFetch.then(previous =>
+    previous?.page.hasMore ? fetchPage(run, previous.page.syncedAt) : null,
+  );
+  // A rejection is handled where the fetch is awaited, after the pages before it are stored.
+  nextFetch.catch(() => {});
+  return nextFetch;
 }
 
 /**
- * Pulls up to the last page. The next page is fetched while the current one is stored.
+ * Pulls up to the last page. The next two pages are fetched and encoded while SQLite stores one.
  *
  * @param {import('./runSync').Run} run
  * @returns {Promise<string|null>} The last page's cursor, or null if a page was not stored.
  */
-export async function pullChanges({api, database, credentials, onProgress}) {
-  let cursor = await database.read(getSyncCursor);
-  let page = await api.pullRecords(credentials, cursor);
+export async function pullChanges(run) {
+  const {database, onProgress} = run;
+  let currentFetch = fetchPage(run, await database.read(getSyncCursor));
+  let nextFetch = fetchNextPage(run, currentFetch);
   let completedCount = 0;
-  while (page.hasMore) {
-    const nextPage = api.pullRecords(credentials, page.syncedAt);
-    // A rejection is handled where nextPage is awaited, after this page is stored.
-    nextPage.catch(() => {});
-    await yieldToEventLoop();
-    if (!(await storePage(database, page, cursor))) {
+  while (true) {
+    const fetched = await currentFetch;
+    currentFetch = nextFetch;
+    nextFetch = fetchNextPage(run, currentFetch);
+    if (!(await storePage(database, fetched))) {
       return null;
     }
-    completedCount += countRoots(page);
+    if (!fetched.page.hasMore) {
+      return fetched.page.syncedAt;
+    }
+    completedCount += fetched.rootCount;
     onProgress({direction: 'download', completedCount, totalCount: null});
-    cursor = page.syncedAt;
-    page = await nextPage;
   }
-  return (await storePage(database, page, cursor)) ? page.syncedAt : null;
 }
