@@ -50,6 +50,21 @@ test('exports last year, up to its last local evening', async ({page}) => {
   );
 });
 
+test('exports the sales of every year', async ({page}) => {
+  await seedSales(page, [
+    '2024-11-02T20:00:00.000Z',
+    '2027-01-01T20:00:00.000Z',
+  ]);
+  await openExport(page);
+
+  await getChoice(page, 'All time').click();
+  const files = await shareFiles(page, 6);
+
+  expect(files['awning-summary-2024-11-02-to-2027-03-10.csv']).toContain(
+    '\r\nTotal,2,32.00,',
+  );
+});
+
 test('starts from the range of Reports, with the same profit', async ({
   page,
 }) => {

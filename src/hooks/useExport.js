@@ -1,9 +1,16 @@
 import {useMutation} from '@tanstack/react-query';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useServices} from '../context/ServicesContext';
+import {getAllTimeRange} from '../queries/exportRows';
 import {getRangeTotals} from '../queries/totals';
 import {writeExport} from '../services/csv/writeExport';
 import {useDatabaseQuery} from './useDatabase';
+
+export function useAllTimeRange(today) {
+  return useDatabaseQuery(['allTimeRange', today], connection =>
+    getAllTimeRange(connection, today),
+  );
+}
 
 export function useExportTotals(range) {
   return useDatabaseQuery(['exportTotals', range], connection =>

@@ -5,6 +5,24 @@ import {EVENTS} from './tables';
 import {attachEventTotals, getDailyLogTotals} from './totals';
 
 /**
+ * The shortest range that has `today` and every sale, expense and event.
+ *
+ * @returns {Promise<import('../domain/dateRange').DateRange>}
+ */
+export async function getAllTimeRange(connection, today) {
+  const [range] = await connection.query(
+    `SELECT min(date) AS start_date, max(date) AS end_date FROM (
+       SELECT ? AS date
+       UNION ALL SELECT day FROM daily_sales
+       UNION ALL SELECT date FROM expenses WHERE deleted_at IS NULL
+       UNION ALL SELECT date FROM events WHERE deleted_at IS NULL
+     )`,
+    [today],
+  );
+  return range;
+}
+
+/**
  * One page of a range's sales, oldest first, each with its `lines`, `eventName`, `date` and `time`.
  *
  * @param {import('../domain/dateRange').DateRange} range

@@ -2,28 +2,32 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getPresetRange} from '../../domain/dateRange';
 import {useCurrentDate} from '../../hooks/useCurrentDate';
+import {useAllTimeRange} from '../../hooks/useExport';
 import Chip from '../common/Chip';
 import ChipRow from '../common/ChipRow';
 import CustomRangeSheet from '../reports/CustomRangeSheet';
-
-const PRESETS = ['thisYear', 'lastYear'];
 
 /** @param {{selection: {preset: string|null, range: object}}} props `preset` is null for a custom range. */
 export default function ExportRangePicker({selection, onChange}) {
   const {t} = useTranslation('csv', {keyPrefix: 'export.ranges'});
   const today = useCurrentDate();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const {data: allTimeRange} = useAllTimeRange(today);
+  const rangesByPreset = {
+    thisYear: getPresetRange('thisYear', today),
+    lastYear: getPresetRange('lastYear', today),
+    allTime: allTimeRange,
+  };
   return (
     <>
       <ChipRow>
-        {PRESETS.map(preset => (
+        {Object.entries(rangesByPreset).map(([preset, range]) => (
           <Chip
             key={preset}
             label={t(preset)}
             isSelected={preset === selection.preset}
-            onPress={() =>
-              onChange({preset, range: getPresetRange(preset, today)})
-            }
+            disabled={!range}
+            onPress={() => onChange({preset, range})}
           />
         ))}
         <Chip
