@@ -8,6 +8,7 @@ import {
   storeRecords,
   updateRecord,
 } from './records';
+import {getSyncCursor} from './syncState';
 import {EVENTS, EXPENSES, PRODUCTS, USER_SETTINGS} from './tables';
 
 const SETTINGS_ID = 1;
@@ -94,18 +95,18 @@ export function changeCurrency(connection, currency) {
 }
 
 /**
- * Takes the account's currency, keeping the displayed numbers. This is not an edit, so the settings
- * and the dirty records keep their `updatedAt`. A synced record's advances by only 1 ms: it replaces
- * the account's copy if that is still in the previous currency, and loses to any edit.
+ * Takes the account's currency, keeping the displayed numbers. This is not an edit, so `updatedAt`
+ * stays, unless the phone has synced and the account may hold a record in the previous currency.
+ * A rescaled record's then advances by only 1 ms: it replaces that copy, and loses to any edit.
  */
-export function adoptCurrency(connection, currency) {
-  return replaceCurrency(connection, currency, (record, changes, table) => ({
-    ...record,
-    ...changes,
-    ...(table !== USER_SETTINGS &&
-      !record.dirty && {
-        updatedAt: getNextTimestamp(0, record.updatedAt),
-        dirty: true,
-      }),
-  }));
+export async function adoptCurrency(connection, currency) {
+  const hasSynced = (await getSyncCursor(connection)) !== null;
+  await replaceCurrency(connection, currency, (record, changes, table) => {
+    const rescaledRecord = {...record, ...changes};
+    if (!hasSynced || table === USER_SETTINGS) {
+      return rescaledRecord;
+    }
+    const updatedAt = getNextTimestamp(0, record.updatedAt);
+    return {...rescaledRecord, updatedAt, dirty: true};
+  });
 }

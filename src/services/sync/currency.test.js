@@ -141,6 +141,25 @@ describe('a currency change', () => {
     );
   });
 
+  test('converts such a product although the response to its push was lost', async () => {
+    let soap;
+    interceptResponse(first, '/sync/pull', async () => {
+      interceptResponse(second, '/sync/push', () => {
+        throw createNetworkError();
+      });
+      soap = await addProduct(second.database, {priceMinor: 500});
+      await second.sync.waitUntilIdle();
+    });
+    await changeToYen(first);
+
+    await second.sync.syncNow();
+    await first.sync.syncNow();
+
+    expect([await getPrice(first, soap), await getPrice(second, soap)]).toEqual(
+      ['5 JPY', '5 JPY'],
+    );
+  });
+
   test("keeps a later price edit over the other phone's rescaled copy", async () => {
     await changeToYen(first);
     first.clock.advanceTime(1000);
