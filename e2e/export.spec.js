@@ -65,6 +65,15 @@ test('exports the sales of every year', async ({page}) => {
   );
 });
 
+test('extends All time to a sale that arrives later', async ({page}) => {
+  await openExport(page);
+  await getChoice(page, 'All time').click();
+
+  await seedSales(page, ['2024-11-02T20:00:00.000Z']);
+
+  await expect(getText(page, 'Nov 2, 2024 – Mar 10')).toBeVisible();
+});
+
 test('starts from the range of Reports, with the same profit', async ({
   page,
 }) => {

@@ -18,7 +18,7 @@ import {getPresetRange} from '../domain/dateRange';
 import {RuleError} from '../domain/RuleError';
 import {useCurrentDate} from '../hooks/useCurrentDate';
 import {useShowError} from '../hooks/useErrorMessage';
-import {useExport} from '../hooks/useExport';
+import {useAllTimeRange, useExport} from '../hooks/useExport';
 
 const NUMBER_FORMATS = {point: '.', comma: ','};
 
@@ -37,6 +37,10 @@ export default function ExportScreen({route}) {
   const [selection, setSelection] = useState(() =>
     getInitialSelection(route.params?.range, today),
   );
+  const {data: allTimeRange} = useAllTimeRange(today);
+  // "All time" grows with the records that sync in while the screen is open.
+  const range =
+    (selection.preset === 'allTime' && allTimeRange) || selection.range;
   const [kinds, setKinds] = useState(EXPORT_KINDS);
   const [decimalSeparator, setDecimalSeparator] = useState(
     formatter.decimalSeparator,
@@ -59,8 +63,12 @@ export default function ExportScreen({route}) {
   return (
     <Screen title={t('title')}>
       <ScreenBody>
-        <ExportRangePicker selection={selection} onChange={setSelection} />
-        <ExportTotalsCard range={selection.range} />
+        <ExportRangePicker
+          selection={{...selection, range}}
+          allTimeRange={allTimeRange}
+          onChange={setSelection}
+        />
+        <ExportTotalsCard range={range} />
         <SectionHeader title={t('files')} caption={t('filesCaption')} />
         <RowCard>
           {EXPORT_KINDS.map(kind => (
@@ -92,9 +100,7 @@ export default function ExportScreen({route}) {
             icon="export-variant"
             label={t('share', {count: kinds.length})}
             disabled={kinds.length === 0}
-            onPress={() =>
-              startExport({range: selection.range, kinds, decimalSeparator})
-            }
+            onPress={() => startExport({range, kinds, decimalSeparator})}
           />
         ) : (
           <TaskProgress

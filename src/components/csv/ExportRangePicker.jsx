@@ -2,17 +2,18 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getPresetRange} from '../../domain/dateRange';
 import {useCurrentDate} from '../../hooks/useCurrentDate';
-import {useAllTimeRange} from '../../hooks/useExport';
 import Chip from '../common/Chip';
 import ChipRow from '../common/ChipRow';
 import CustomRangeSheet from '../reports/CustomRangeSheet';
 
-/** @param {{selection: {preset: string|null, range: object}}} props `preset` is null for a custom range. */
-export default function ExportRangePicker({selection, onChange}) {
+/**
+ * @param {{selection: {preset: string|null, range: object}, allTimeRange?: object}} props `preset`
+ *   is null for a custom range. `allTimeRange` is missing while it loads.
+ */
+export default function ExportRangePicker({selection, allTimeRange, onChange}) {
   const {t} = useTranslation('csv', {keyPrefix: 'export.ranges'});
   const today = useCurrentDate();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const {data: allTimeRange} = useAllTimeRange(today);
   const rangesByPreset = {
     thisYear: getPresetRange('thisYear', today),
     lastYear: getPresetRange('lastYear', today),
