@@ -23,7 +23,12 @@ function NewProduct({original, navigation}) {
   const {t} = useTranslation('products');
   const createProduct = useCreateProduct();
   const product = original
-    ? {...original, id: null, name: t('form.copyName', {name: original.name})}
+    ? {
+        ...original,
+        id: null,
+        trackStock: BLANK_PRODUCT.trackStock,
+        name: t('form.copyName', {name: original.name}),
+      }
     : BLANK_PRODUCT;
 
   return (

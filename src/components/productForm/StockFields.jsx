@@ -12,7 +12,7 @@ import RestockSheet from '../stock/RestockSheet';
 
 /**
  * The stock section of the product form. Its field follows the stored stock until it is edited.
- * For an untracked `product`, typing a count turns `trackStock` on, and clearing it turns it off.
+ * Typing a count turns `trackStock` on. For an untracked `product`, clearing the count turns it off.
  */
 export default function StockFields({product}) {
   const {t} = useTranslation('products');
@@ -30,7 +30,7 @@ export default function StockFields({product}) {
     setValues({
       ...values,
       stock: text === storedText ? null : text,
-      trackStock: product.trackStock ? values.trackStock : text !== '',
+      trackStock: text !== '' || (product.trackStock && values.trackStock),
     });
   }
 
