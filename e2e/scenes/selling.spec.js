@@ -127,14 +127,14 @@ test('A discounted sale past the stock', async ({
   await getButton(page, 'Clear cart').click();
   await captureState('today-cart-cleared');
   await getButton(page, 'Undo').click();
+  const latestSale = page.getByRole('button', {name: /^Sale of/}).first();
+  const previousLabel = await latestSale.getAttribute('aria-label');
   await openPayment(page);
   await getChoice(page, 'Mixed').click();
   await getField(page, 'Cash part').fill('5');
   await getSaveSaleButton(page).click();
-  await page
-    .getByRole('button', {name: /^Sale of .*Mixed/})
-    .first()
-    .click();
+  await expect(latestSale).not.toHaveAccessibleName(previousLabel);
+  await latestSale.click();
   await captureState('sale-detail-mixed');
 });
 
