@@ -12,7 +12,7 @@ import {
   stopFailingStatements,
 } from '../support/app';
 import {crashProductList} from '../support/crash';
-import {test} from '../support/scene';
+import {expect, test} from '../support/scene';
 import {
   addToCart,
   getSaveSaleButton,
