@@ -9,14 +9,13 @@ import {buildStockStatements} from './stock';
 import {buildSummaryStatements} from './summaries';
 import {buildCursorStatement, ROOT_TYPES} from './syncState';
 import {SALE_LINES, SALES, STOCK_MOVES} from './tables';
-import {getUserSettings} from './userSettings';
 
 /**
  * @typedef {import('../api/schema').components['schemas']['PullResponse']} Page
  * @typedef {import('../database/connection').Statement} Statement
  *
  * @typedef {object} LocalRows What the phone already holds of a page's records.
- * @property {Map<import('./tables').Table, object[]>} rootsByTable Only tables with such rows.
+ * @property {Map<import('./tables').Table, object[]>} rootsByTable
  * @property {object[]} saleMoves
  *
  * @typedef {object} Winners A table's pulled records and tombstones that are at least as new as
@@ -25,6 +24,12 @@ import {getUserSettings} from './userSettings';
  * @property {object[]} tombstones
  * @property {object[]} replacedRows The rows that they replace.
  * @property {object[]} deletedRows The next version of each row that a tombstone replaces.
+ *
+ * @typedef {object} EncodedPage
+ * @property {Page} page
+ * @property {number} rootCount
+ * @property {Statement} checkStatement Selects the phone's currency, and whether it has LocalRows.
+ * @property {Statement[]} insertStatements They apply if it has none.
  */
 
 const NO_LOCAL_ROWS = {rootsByTable: new Map(), saleMoves: []};
@@ -42,35 +47,56 @@ function selectRoots(page, {recordType, collection}) {
   };
 }
 
-/** @returns {Promise<LocalRows>} */
-async function readLocalRows(connection, page) {
-  const rootsByTable = new Map();
-  let saleMoves = [];
+function countRoots(page) {
+  return ROOT_TYPES.flatMap(rootType => selectRoots(page, rootType).records)
+    .length;
+}
+
+/** The searches for LocalRows: each finds the rows of `table` whose `column` is in `idList`. */
+function listLookups(page) {
+  const lookups = [];
   for (const rootType of ROOT_TYPES) {
     const {records, tombstones} = selectRoots(page, rootType);
     const ids = listIds(records, tombstones);
     if (ids.length === 0) {
       continue;
     }
-    const parameters = [encodeList(ids)];
-    const rows = await selectRecords(
-      connection,
-      rootType.table,
-      `WHERE id IN ${JSON_LIST}`,
-      parameters,
-    );
-    if (rows.length > 0) {
-      rootsByTable.set(rootType.table, rows);
-    }
+    const idList = encodeList(ids);
+    lookups.push({table: rootType.table, column: 'id', idList});
     // Even a sale without a row can have moves, from an earlier tombstone.
     if (rootType.table === SALES) {
-      saleMoves = await connection.query(
-        `SELECT ref_id, product_id, delta, created_at FROM stock_moves WHERE ref_id IN ${JSON_LIST}`,
-        parameters,
-      );
+      lookups.push({table: STOCK_MOVES, column: 'ref_id', idList});
     }
   }
-  return {rootsByTable, saleMoves};
+  return lookups;
+}
+
+function buildCheckStatement(page) {
+  const lookups = listLookups(page);
+  const conditions = lookups.map(
+    ({table, column}) => `EXISTS (
+      SELECT 1 FROM json_each(?) CROSS JOIN ${table.name} ON ${table.name}.${column} = value
+    )`,
+  );
+  return {
+    sql: `SELECT currency, ${conditions.join(' OR ') || 'FALSE'} AS has_local_rows FROM user_settings`,
+    parameters: lookups.map(({idList}) => idList),
+  };
+}
+
+/** @returns {Promise<LocalRows>} */
+async function readLocalRows(connection, page) {
+  const localRows = {rootsByTable: new Map(), saleMoves: []};
+  for (const {table, column, idList} of listLookups(page)) {
+    const clauses = `WHERE ${column} IN ${JSON_LIST}`;
+    const rows = await selectRecords(connection, table, clauses, [idList]);
+    if (column === 'ref_id') {
+      localRows.saleMoves = rows;
+    } else {
+      localRows.rootsByTable.set(table, rows);
+    }
+  }
+  return localRows;
 }
 
 /** @returns {Winners} */
@@ -167,21 +193,39 @@ export function buildPageStatements(page, localRows = NO_LOCAL_ROWS) {
 }
 
 /**
- * Checks a page against the database, and returns the statements that store it.
+ * Does the work on a page that needs no database, so that it can overlap the previous page's write.
  *
  * @param {Page} page
- * @param {Statement[]} insertStatements `buildPageStatements(page)`, built ahead of time. They
- *   apply if all of the page's records are new to the phone.
+ * @returns {EncodedPage}
+ */
+export function encodePage(page) {
+  return {
+    page,
+    rootCount: countRoots(page),
+    checkStatement: buildCheckStatement(page),
+    insertStatements: buildPageStatements(page),
+  };
+}
+
+/**
+ * Checks a page against the database, and returns the statements that store it.
+ *
+ * @param {EncodedPage} encodedPage
  * @returns {Promise<Statement[]>} None if the page's amounts are in a currency that this phone has
  *   just replaced.
  */
-export async function planPageWrite(connection, page, insertStatements) {
-  const {currency} = await getUserSettings(connection);
+export async function planPageWrite(
+  connection,
+  {page, checkStatement, insertStatements},
+) {
+  const [{currency, hasLocalRows}] = await connection.query(
+    checkStatement.sql,
+    checkStatement.parameters,
+  );
   if (page.user && page.user.currency !== currency) {
     return [];
   }
-  const localRows = await readLocalRows(connection, page);
-  const isAllNew =
-    localRows.rootsByTable.size === 0 && localRows.saleMoves.length === 0;
-  return isAllNew ? insertStatements : buildPageStatements(page, localRows);
+  return hasLocalRows
+    ? buildPageStatements(page, await readLocalRows(connection, page))
+    : insertStatements;
 }

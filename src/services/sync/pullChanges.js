@@ -1,38 +1,17 @@
 import {WriteSource} from '../../database/createDatabase';
-import {buildPageStatements, planPageWrite} from '../../queries/syncPull';
-import {getSyncCursor, ROOT_TYPES} from '../../queries/syncState';
+import {encodePage, planPageWrite} from '../../queries/syncPull';
+import {getSyncCursor} from '../../queries/syncState';
 import {applyPulledUser, hasUserChanges} from '../../queries/syncUser';
+import {yieldToEventLoop} from './yieldToEventLoop';
 
 /**
- * @typedef {object} FetchedPage
- * @property {import('../../queries/syncPull').Page} page
- * @property {string|null} cursor The cursor that it was requested with.
- * @property {number} rootCount
- * @property {import('../../database/connection').Statement[]} insertStatements
+ * @param {import('../../queries/syncPull').EncodedPage} encodedPage
+ * @param {string|null} cursor The cursor that the page was requested with.
+ * @param {() => void} [onPlanned] Called just before SQLite gets the page's statements.
+ * @returns {Promise<boolean>} False if the page must be pulled again after the next push.
  */
-
-function countRoots(page) {
-  return ROOT_TYPES.flatMap(({collection}) => page[collection]).filter(
-    ({refId}) => !refId,
-  ).length;
-}
-
-/** @returns {Promise<FetchedPage>} */
-async function fetchPage({api, credentials}, cursor) {
-  const page = await api.pullRecords(credentials, cursor);
-  return {
-    page,
-    cursor,
-    rootCount: countRoots(page),
-    insertStatements: buildPageStatements(page),
-  };
-}
-
-/** @returns {Promise<boolean>} False if the page must be pulled again after the next push. */
-async function storePage(
-  database,
-  {page, cursor, rootCount, insertStatements},
-) {
+async function storePage(database, encodedPage, cursor, onPlanned) {
+  const {page, rootCount} = encodedPage;
   if (page.user && (await database.read(hasUserChanges, page.user))) {
     await database.writeAs(WriteSource.SYNC, applyPulledUser, page.user);
   }
@@ -41,47 +20,66 @@ async function storePage(
     return true;
   }
   const source = hasRecords ? WriteSource.SYNC : WriteSource.DEVICE;
-  return database.writeBatch(source, planPageWrite, page, insertStatements);
+  return database.writeBatch(source, async connection => {
+    const statements = await planPageWrite(connection, encodedPage);
+    onPlanned?.();
+    return statements;
+  });
 }
 
 /** @param {import('./runSync').Run} run */
-export async function pullOnePage(run) {
-  const cursor = await run.database.read(getSyncCursor);
-  await storePage(run.database, await fetchPage(run, cursor));
+export async function pullOnePage({api, credentials, database}) {
+  const cursor = await database.read(getSyncCursor);
+  const page = await api.pullRecords(credentials, cursor);
+  await storePage(database, encodePage(page), cursor);
 }
 
-/** Fetches the page after `previousFetch`'s, once that has arrived. Resolves to null if there is none. */
-function fetchNextPage(run, previousFetch) {
-  const nextFetch = previousFetch.then(previous =>
-    previous?.page.hasMore ? fetchPage(run, previous.page.syncedAt) : null,
-  );
-  // A rejection is handled where the fetch is awaited, after the pages before it are stored.
-  nextFetch.catch(() => {});
-  return nextFetch;
+/** For a promise that is awaited only after the pages before it are stored. */
+function deferRejection(promise) {
+  promise.catch(() => {});
+  return promise;
+}
+
+/** Awaits the page of `request`, requests the next page if there is one, and encodes the first. */
+async function receivePage({api, credentials}, request) {
+  const page = await request;
+  let nextRequest = null;
+  if (page.hasMore) {
+    nextRequest = deferRejection(api.pullRecords(credentials, page.syncedAt));
+    await yieldToEventLoop();
+  }
+  return {encodedPage: encodePage(page), nextRequest};
 }
 
 /**
- * Pulls up to the last page. The next two pages are fetched and encoded while SQLite stores one.
+ * Pulls up to the last page. While SQLite stores one page, the next is encoded and the one after
+ * that is fetched. That work starts only once SQLite is busy, so that it never delays a write.
  *
  * @param {import('./runSync').Run} run
  * @returns {Promise<string|null>} The last page's cursor, or null if a page was not stored.
  */
 export async function pullChanges(run) {
-  const {database, onProgress} = run;
-  let currentFetch = fetchPage(run, await database.read(getSyncCursor));
-  let nextFetch = fetchNextPage(run, currentFetch);
+  const {api, credentials, database, onProgress} = run;
+  let cursor = await database.read(getSyncCursor);
+  let pendingPage = receivePage(run, api.pullRecords(credentials, cursor));
   let completedCount = 0;
   while (true) {
-    const fetched = await currentFetch;
-    currentFetch = nextFetch;
-    nextFetch = fetchNextPage(run, currentFetch);
-    if (!(await storePage(database, fetched))) {
+    const {encodedPage, nextRequest} = await pendingPage;
+    const isStored = await storePage(database, encodedPage, cursor, () => {
+      if (nextRequest) {
+        pendingPage = deferRejection(
+          yieldToEventLoop().then(() => receivePage(run, nextRequest)),
+        );
+      }
+    });
+    if (!isStored) {
       return null;
     }
-    if (!fetched.page.hasMore) {
-      return fetched.page.syncedAt;
+    cursor = encodedPage.page.syncedAt;
+    if (!nextRequest) {
+      return cursor;
     }
-    completedCount += fetched.rootCount;
+    completedCount += encodedPage.rootCount;
     onProgress({direction: 'download', completedCount, totalCount: null});
   }
 }
