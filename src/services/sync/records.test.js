@@ -21,7 +21,7 @@ import {getExpense, saveExpense} from '../../queries/expenses';
 import {getProduct, removeProduct, updateProduct} from '../../queries/products';
 import {findRecord, selectRecords} from '../../queries/records';
 import {deleteSale, updateSale} from '../../queries/sales';
-import {EVENTS, EXPENSES} from '../../queries/tables';
+import {EVENTS, EXPENSES, STOCK_MOVES} from '../../queries/tables';
 import {getUserSettings, setCardFee} from '../../queries/userSettings';
 
 const HOUR_MS = 3_600_000;
@@ -205,6 +205,27 @@ describe('versions', () => {
     expect(await listSaleIds(first)).toEqual([newSale.id]);
     expect(await listSaleIds(second)).toEqual([newSale.id]);
     expect(await getStocks()).toEqual([9, 9]);
+  });
+
+  test("a purged sale's newer edit replaces its moves on a phone that never held the sale", async () => {
+    const sale = await addSale(first.database, product, {qty: 3});
+    await syncPhones(first, second);
+    await second.setOnline(false);
+    await first.database.write(deleteSale, sale.id);
+    await first.sync.waitUntilIdle();
+    await fixture.server.purge();
+    const third = await fixture.addSignedInPhone();
+    second.clock.advanceTime(HOUR_MS);
+    await changeQuantity(second, sale, 5);
+
+    await syncPhones(second, third);
+
+    const moves = await third.database.read(
+      selectRecords,
+      STOCK_MOVES,
+      'WHERE ref_id IS NOT NULL ORDER BY created_at',
+    );
+    expect(moves.map(({delta}) => delta)).toEqual([-3, -2]);
   });
 });
 
