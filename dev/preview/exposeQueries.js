@@ -11,10 +11,12 @@ const queries = Object.assign({}, ...Object.values(queryModules));
 export function exposeQueries(database) {
   globalThis.runQuery = (name, ...args) =>
     database.write(queries[name], ...args);
-  globalThis.insertPage = page =>
-    database.writeBatch(WriteSource.SYNC, () =>
+  globalThis.insertPage = async page => {
+    const {commit} = await database.startBatch(WriteSource.SYNC, () =>
       queries.buildPageStatements(page),
     );
+    await commit;
+  };
   globalThis.createBrowserDriver = createBrowserDriver;
   // A write starts a sync, and a read does not.
   globalThis.readQuery = (name, ...args) =>

@@ -73,25 +73,27 @@ export function createDatabase(
     return writeAs(WriteSource.USER, query, ...args);
   }
 
+  async function commitBatch(source, statements) {
+    await driver.executeBatch(statements);
+    notifyListeners(source);
+  }
+
   /**
-   * Commits the statements that `query` returns in one call to the driver, so that JavaScript is
-   * free until they finish. `query` must only read.
+   * Hands the statements that `query` returns to the driver as one transaction, and resolves while
+   * they run, so that the caller can work until `commit` settles. `query` must only read.
    *
-   * @returns {Promise<boolean>} False if `query` returned no statement.
+   * @returns {Promise<{commit: Promise<void>}|null>} Null if `query` returned no statement.
    */
-  async function writeBatch(source, query, ...args) {
-    const isCommitted = await read(async openConnection => {
+  function startBatch(source, query, ...args) {
+    const pendingBatch = read(async openConnection => {
       const statements = await query(openConnection, ...args);
-      if (statements.length === 0) {
-        return false;
-      }
-      await driver.executeBatch(statements);
-      return true;
+      return statements.length > 0
+        ? {commit: commitBatch(source, statements)}
+        : null;
     });
-    if (isCommitted) {
-      notifyListeners(source);
-    }
-    return isCommitted;
+    // Holds the queue until the commit.
+    enqueueTask(async () => (await pendingBatch)?.commit);
+    return pendingBatch;
   }
 
   /** Calls `listener(source)` after each commit, until the returned function is called. */
@@ -100,7 +102,7 @@ export function createDatabase(
     return () => listeners.delete(listener);
   }
 
-  return {read, write, writeAs, writeBatch, subscribe, getTime};
+  return {read, write, writeAs, startBatch, subscribe, getTime};
 }
 
 /** @typedef {ReturnType<typeof createDatabase>} Database */

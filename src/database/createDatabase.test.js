@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {createNodeDriver} from '../../test/createNodeDriver';
 import {createTestDatabase} from '../../test/factories';
 import {
@@ -72,13 +73,16 @@ test('opens on the next attempt after a failure', async () => {
   expect(await database.read(getDeviceState, 'key')).toBeNull();
 });
 
-describe('writeBatch', () => {
+describe('startBatch', () => {
   const statement = buildDeviceStateStatement('key', 1);
 
   test('commits the statements that the query returns', async () => {
     const database = await createTestDatabase();
 
-    await database.writeBatch(WriteSource.SYNC, () => [statement]);
+    const batch = await database.startBatch(WriteSource.SYNC, () => [
+      statement,
+    ]);
+    await batch.commit;
 
     expect(await database.read(getDeviceState, 'key')).toBe(1);
   });
@@ -87,14 +91,30 @@ describe('writeBatch', () => {
     const database = await createTestDatabase();
     const failingStatement = buildDeviceStateStatement(null, 2);
 
-    await expect(
-      database.writeBatch(WriteSource.SYNC, () => [
-        statement,
-        failingStatement,
-      ]),
-    ).rejects.toMatchObject({code: 'SQLITE_CONSTRAINT_NOTNULL'});
+    const batch = await database.startBatch(WriteSource.SYNC, () => [
+      statement,
+      failingStatement,
+    ]);
 
+    await expect(batch.commit).rejects.toMatchObject({
+      code: 'SQLITE_CONSTRAINT_NOTNULL',
+    });
     expect(await database.read(getDeviceState, 'key')).toBeNull();
+  });
+
+  test('runs a later query only after the commit', async () => {
+    const driver = createNodeDriver();
+    async function executeBatch(statements) {
+      await sleep(0);
+      await driver.executeBatch(statements);
+    }
+    const database = await createTestDatabase({
+      driver: {...driver, executeBatch},
+    });
+
+    await database.startBatch(WriteSource.SYNC, () => [statement]);
+
+    expect(await database.read(getDeviceState, 'key')).toBe(1);
   });
 
   test('notifies subscribers only if the query returns a statement', async () => {
@@ -102,8 +122,11 @@ describe('writeBatch', () => {
     const listener = jest.fn();
     database.subscribe(listener);
 
-    await database.writeBatch(WriteSource.DEVICE, () => []);
-    await database.writeBatch(WriteSource.SYNC, () => [statement]);
+    await database.startBatch(WriteSource.DEVICE, () => []);
+    const batch = await database.startBatch(WriteSource.SYNC, () => [
+      statement,
+    ]);
+    await batch.commit;
 
     expect(listener.mock.calls).toEqual([['sync']]);
   });

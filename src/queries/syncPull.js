@@ -62,10 +62,15 @@ function listLookups(page) {
       continue;
     }
     const idList = encodeList(ids);
-    lookups.push({table: rootType.table, column: 'id', idList});
+    lookups.push({table: rootType.table, column: 'id', idList, isRoot: true});
     // Even a sale without a row can have moves, from an earlier tombstone.
     if (rootType.table === SALES) {
-      lookups.push({table: STOCK_MOVES, column: 'ref_id', idList});
+      lookups.push({
+        table: STOCK_MOVES,
+        column: 'ref_id',
+        idList,
+        isRoot: false,
+      });
     }
   }
   return lookups;
@@ -73,6 +78,7 @@ function listLookups(page) {
 
 function buildCheckStatement(page) {
   const lookups = listLookups(page);
+  // CROSS JOIN makes the id list the outer loop. With IN, SQLite would first index the list.
   const conditions = lookups.map(
     ({table, column}) => `EXISTS (
       SELECT 1 FROM json_each(?) CROSS JOIN ${table.name} ON ${table.name}.${column} = value
@@ -87,13 +93,13 @@ function buildCheckStatement(page) {
 /** @returns {Promise<LocalRows>} */
 async function readLocalRows(connection, page) {
   const localRows = {rootsByTable: new Map(), saleMoves: []};
-  for (const {table, column, idList} of listLookups(page)) {
+  for (const {table, column, idList, isRoot} of listLookups(page)) {
     const clauses = `WHERE ${column} IN ${JSON_LIST}`;
     const rows = await selectRecords(connection, table, clauses, [idList]);
-    if (column === 'ref_id') {
-      localRows.saleMoves = rows;
-    } else {
+    if (isRoot) {
       localRows.rootsByTable.set(table, rows);
+    } else {
+      localRows.saleMoves = rows;
     }
   }
   return localRows;

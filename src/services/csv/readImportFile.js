@@ -2,7 +2,6 @@ import {ImportFileError} from '../../domain/csv/ImportFileError';
 import {checkFileSize} from '../../domain/csv/importLimits';
 import {mapProducts} from '../../domain/csv/mapProducts';
 import {parseTable} from '../../domain/csv/table';
-import {yieldToEventLoop} from '../sync/yieldToEventLoop';
 
 /**
  * @typedef {object} PickedFile What `filePicker.pickFile()` resolves to, unless the user cancels.
@@ -15,7 +14,8 @@ import {yieldToEventLoop} from '../sync/yieldToEventLoop';
 function reportAndYield(onProgress) {
   return fraction => {
     onProgress?.(fraction);
-    return yieldToEventLoop();
+    // Lets the progress render, and a waiting tap run.
+    return new Promise(resolve => setTimeout(resolve, 0));
   };
 }
 

@@ -211,3 +211,28 @@ describe('pull', () => {
     expect(await listSaleIds(phone)).toHaveLength(44);
   });
 });
+
+describe('while timers are paused, as on Android in the background', () => {
+  beforeEach(() =>
+    jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate']}),
+  );
+  afterEach(() => jest.useRealTimers());
+
+  test('a push of several pages finishes', async () => {
+    const {phone} = await addPhoneWithSales(600);
+
+    await phone.signIn();
+
+    expect(phone.sync.getState().pendingCount).toBe(0);
+  });
+
+  test('a pull of several pages finishes', async () => {
+    fixture.server = createMemoryServer({pageSize: 10});
+    const {phone: firstPhone} = await addPhoneWithSales(43);
+    await firstPhone.signIn();
+
+    const phone = await fixture.addSignedInPhone();
+
+    expect(await listSaleIds(phone)).toHaveLength(43);
+  });
+});

@@ -2,36 +2,32 @@ import {WriteSource} from '../../database/createDatabase';
 import {encodePage, planPageWrite} from '../../queries/syncPull';
 import {getSyncCursor} from '../../queries/syncState';
 import {applyPulledUser, hasUserChanges} from '../../queries/syncUser';
-import {yieldToEventLoop} from './yieldToEventLoop';
 
 /**
  * @param {import('../../queries/syncPull').EncodedPage} encodedPage
  * @param {string|null} cursor The cursor that the page was requested with.
- * @param {() => void} [onPlanned] Called just before SQLite gets the page's statements.
- * @returns {Promise<boolean>} False if the page must be pulled again after the next push.
+ * @returns {Promise<{commit: Promise<void>}|null>} Null if the page must be pulled again after the
+ *   next push.
  */
-async function storePage(database, encodedPage, cursor, onPlanned) {
+async function startPageWrite(database, encodedPage, cursor) {
   const {page, rootCount} = encodedPage;
   if (page.user && (await database.read(hasUserChanges, page.user))) {
     await database.writeAs(WriteSource.SYNC, applyPulledUser, page.user);
   }
   const hasRecords = rootCount > 0 || page.tombstones.length > 0;
   if (!hasRecords && page.syncedAt === cursor) {
-    return true;
+    return {commit: Promise.resolve()};
   }
   const source = hasRecords ? WriteSource.SYNC : WriteSource.DEVICE;
-  return database.writeBatch(source, async connection => {
-    const statements = await planPageWrite(connection, encodedPage);
-    onPlanned?.();
-    return statements;
-  });
+  return database.startBatch(source, planPageWrite, encodedPage);
 }
 
 /** @param {import('./runSync').Run} run */
 export async function pullOnePage({api, credentials, database}) {
   const cursor = await database.read(getSyncCursor);
   const page = await api.pullRecords(credentials, cursor);
-  await storePage(database, encodePage(page), cursor);
+  const write = await startPageWrite(database, encodePage(page), cursor);
+  await write?.commit;
 }
 
 /** For a promise that is awaited only after the pages before it are stored. */
@@ -40,20 +36,18 @@ function deferRejection(promise) {
   return promise;
 }
 
-/** Awaits the page of `request`, requests the next page if there is one, and encodes the first. */
+/** Encodes the page that `request` brings, and requests the page after it if there is one. */
 async function receivePage({api, credentials}, request) {
   const page = await request;
-  let nextRequest = null;
-  if (page.hasMore) {
-    nextRequest = deferRejection(api.pullRecords(credentials, page.syncedAt));
-    await yieldToEventLoop();
-  }
+  const nextRequest = page.hasMore
+    ? deferRejection(api.pullRecords(credentials, page.syncedAt))
+    : null;
   return {encodedPage: encodePage(page), nextRequest};
 }
 
 /**
  * Pulls up to the last page. While SQLite stores one page, the next is encoded and the one after
- * that is fetched. That work starts only once SQLite is busy, so that it never delays a write.
+ * that is fetched.
  *
  * @param {import('./runSync').Run} run
  * @returns {Promise<string|null>} The last page's cursor, or null if a page was not stored.
@@ -65,18 +59,14 @@ export async function pullChanges(run) {
   let completedCount = 0;
   while (true) {
     const {encodedPage, nextRequest} = await pendingPage;
-    const isStored = await storePage(database, encodedPage, cursor, () => {
-      if (nextRequest) {
-        pendingPage = deferRejection(
-          yieldToEventLoop().then(() => receivePage(run, nextRequest)),
-        );
-      }
-    });
-    if (!isStored) {
+    const write = await startPageWrite(database, encodedPage, cursor);
+    if (!write) {
       return null;
     }
+    pendingPage = nextRequest && deferRejection(receivePage(run, nextRequest));
+    await write.commit;
     cursor = encodedPage.page.syncedAt;
-    if (!nextRequest) {
+    if (!pendingPage) {
       return cursor;
     }
     completedCount += encodedPage.rootCount;

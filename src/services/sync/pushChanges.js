@@ -5,7 +5,6 @@ import {
   readPushPage,
 } from '../../queries/syncPush';
 import {countDirtyRecords, ROOT_TYPES} from '../../queries/syncState';
-import {yieldToEventLoop} from './yieldToEventLoop';
 
 const MAX_PAGE_SIZE = 500;
 // After a failure the pages start small and double, so that a signal that keeps dropping still
@@ -96,7 +95,6 @@ export async function pushChanges({
     startPush(batch);
   }
   while (batch.nextPosition) {
-    await yieldToEventLoop();
     if (pendingPushes.length === maxPendingCount) {
       await finishOldestPush();
     }
