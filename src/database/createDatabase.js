@@ -80,7 +80,8 @@ export function createDatabase(
 
   /**
    * Hands the statements that `query` returns to the driver as one transaction, and resolves while
-   * they run, so that the caller can work until `commit` settles. `query` must only read.
+   * they run, so that the caller can work meanwhile. `query` must only read. Later queries wait for
+   * `commit`, and the caller must await it too, because nothing else reports its failure.
    *
    * @returns {Promise<{commit: Promise<void>}|null>} Null if `query` returned no statement.
    */
@@ -91,7 +92,7 @@ export function createDatabase(
         ? {commit: commitBatch(source, statements)}
         : null;
     });
-    // Holds the queue until the commit.
+    // Enqueued in the same tick, so that no other task can run between the query and the commit.
     enqueueTask(async () => (await pendingBatch)?.commit);
     return pendingBatch;
   }

@@ -102,6 +102,19 @@ describe('startBatch', () => {
     expect(await database.read(getDeviceState, 'key')).toBeNull();
   });
 
+  test('resolves while the driver is still running the statements', async () => {
+    const executeBatch = () => new Promise(() => {});
+    const database = await createTestDatabase({
+      driver: {...createNodeDriver(), executeBatch},
+    });
+
+    const batch = await database.startBatch(WriteSource.SYNC, () => [
+      statement,
+    ]);
+
+    expect(batch.commit).toBeInstanceOf(Promise);
+  });
+
   test('runs a later query only after the commit', async () => {
     const driver = createNodeDriver();
     async function executeBatch(statements) {

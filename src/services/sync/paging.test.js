@@ -1,4 +1,5 @@
 import {createMemoryServer} from '../../../test/createMemoryServer';
+import {createNodeDriver} from '../../../test/createNodeDriver';
 import {createNetworkError} from '../../../test/createTestPhone';
 import {
   addEvent,
@@ -9,6 +10,7 @@ import {
 import {addSales, listSaleIds, setUpPhones} from '../../../test/setUpPhones';
 import {listProducts} from '../../queries/products';
 import {deleteSale} from '../../queries/sales';
+import {SyncStatus} from './SyncStatus';
 
 const fixture = setUpPhones();
 
@@ -173,6 +175,33 @@ describe('pull', () => {
     expect(cursors).toEqual(['31', '41']);
     expect(await listSaleIds(phone)).toHaveLength(43);
   });
+
+  test.each([
+    ['before the push', 1],
+    ['after the push', 3],
+  ])(
+    'fails if a page %s cannot be committed, and pulls it again',
+    async (_, failingBatchNumber) => {
+      const driver = createNodeDriver();
+      let batchCount = 0;
+      async function executeBatch(statements) {
+        batchCount += 1;
+        if (batchCount === failingBatchNumber) {
+          throw new Error('database or disk is full');
+        }
+        await driver.executeBatch(statements);
+      }
+      const phone = await fixture.addSignedInPhone({
+        driver: {...driver, executeBatch},
+      });
+      const firstStatus = phone.sync.getState().status;
+
+      await phone.sync.syncNow();
+
+      expect(firstStatus).toBe(SyncStatus.FAILED);
+      expect(await listSaleIds(phone)).toHaveLength(43);
+    },
+  );
 
   test('replaces a sale that a later page brings again', async () => {
     const phone = await fixture.addPhone();
