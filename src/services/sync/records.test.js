@@ -54,6 +54,17 @@ function changeQuantity({database}, {id}, qty) {
   });
 }
 
+/** Adds a sale of 3, which the server purges while the second phone is offline and holds it. */
+async function addPurgedSale() {
+  const sale = await addSale(first.database, product, {qty: 3});
+  await syncPhones(first, second);
+  await second.setOnline(false);
+  await first.database.write(deleteSale, sale.id);
+  await first.sync.waitUntilIdle();
+  await fixture.server.purge();
+  return sale;
+}
+
 describe('stock', () => {
   test('is restored once when two offline phones delete the same edited sale', async () => {
     const sale = await addSale(first.database, product);
@@ -191,12 +202,7 @@ describe('versions', () => {
   });
 
   test('a phone that returns after a purge drops the deleted sale and keeps its new one', async () => {
-    const deletedSale = await addSale(first.database, product, {qty: 3});
-    await syncPhones(first, second);
-    await second.setOnline(false);
-    await first.database.write(deleteSale, deletedSale.id);
-    await first.sync.waitUntilIdle();
-    await fixture.server.purge();
+    await addPurgedSale();
     second.clock.advanceTime(45 * 24 * HOUR_MS);
     const newSale = await addSale(second.database, product);
 
@@ -208,12 +214,7 @@ describe('versions', () => {
   });
 
   test("a purged sale's newer edit replaces its moves on a phone that never held the sale", async () => {
-    const sale = await addSale(first.database, product, {qty: 3});
-    await syncPhones(first, second);
-    await second.setOnline(false);
-    await first.database.write(deleteSale, sale.id);
-    await first.sync.waitUntilIdle();
-    await fixture.server.purge();
+    const sale = await addPurgedSale();
     const third = await fixture.addSignedInPhone();
     second.clock.advanceTime(HOUR_MS);
     await changeQuantity(second, sale, 5);
